@@ -1,0 +1,53 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      @font-face {
+        font-family: 'Pretendard Std';
+        font-weight: 400;
+        font-display: swap;
+        src: url('/fonts/PretendardStd-Regular.woff2');
+      }
+      @font-face {
+        font-family: 'Pretendard Std';
+        font-weight: 600;
+        font-display: swap;
+        src: url('/fonts/PretendardStd-SemiBold.woff2');
+      }
+      @font-face {
+        font-family: 'Pretendard Std';
+        font-weight: 800;
+        font-display: swap;
+        src: url('/fonts/PretendardStd-ExtraBold.woff2');
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #f8fafc;
+      }
+      #root {
+        display: flex;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #0f172a;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
