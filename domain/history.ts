@@ -1,0 +1,63 @@
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+
+import { chunks, groupBy, range } from '@/utils/collections';
+
+import { inPeriod, type Period } from './period';
+import { involves, type Discipline, type Match, type MatchType, type Result } from './records';
+import { dateAt, dayOf, firstDayOf, weekdayOf, WEEKDAYS } from './time';
+
+export interface Filters {
+  period: Period;
+  discipline: Discipline | null;
+  result: Result | null;
+  matchType: MatchType | null;
+  playerId: string | null;
+  venue: string | null;
+}
+
+export const NO_FILTERS: Filters = {
+  period: 'allTime',
+  discipline: null,
+  result: null,
+  matchType: null,
+  playerId: null,
+  venue: null,
+};
+
+export const activeFilterCount = (filters: Filters) =>
+  Object.values(filters).filter((value) => value !== null && value !== NO_FILTERS.period).length;
+
+export function filterMatches(matches: readonly Match[], filters: Filters, today: string): readonly Match[] {
+  const { period, discipline, result, matchType, playerId, venue } = filters;
+  return inPeriod(matches, period, today).filter(
+    (match) =>
+      (!discipline || match.discipline === discipline) &&
+      (!result || match.result === result) &&
+      (!matchType || match.matchType === matchType) &&
+      (!playerId || involves(match, playerId)) &&
+      (!venue || match.venue === venue),
+  );
+}
+
+export const matchesByDay = (matches: readonly Match[]) => groupBy(matches, (match) => dayOf(match.playedAt));
+
+/** Each day, the latest first, followed by its matches. */
+export function datedList(matches: readonly Match[]): (string | Match)[] {
+  const items: (string | Match)[] = [];
+  for (const [day, played] of [...matchesByDay(matches)].sort(([a], [b]) => (a < b ? 1 : -1))) {
+    items.push(day);
+    for (const match of played) items.push(match);
+  }
+  return items;
+}
+
+/** The month's days in weeks from Monday, with null for the days of its neighbours. */
+export function calendarWeeks(month: string): (string | null)[][] {
+  const lead = WEEKDAYS.indexOf(weekdayOf(firstDayOf(month)));
+  const length = getDaysInMonth(dateAt(firstDayOf(month)));
+  const cells = range(Math.ceil((lead + length) / 7) * 7).map((cell) => {
+    const date = cell - lead + 1;
+    return date >= 1 && date <= length ? `${month}-${String(date).padStart(2, '0')}` : null;
+  });
+  return chunks(cells, 7);
+}

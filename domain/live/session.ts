@@ -1,0 +1,72 @@
+import { blankDraft, type Draft, type Habits } from '../entry/draft';
+import { rowsOf } from '../entry/gameRows';
+import { lineupOf, type Teams } from '../lineup';
+import { isDoubles, type Rules } from '../records';
+import { afterEvent, allGames, openingBoard, type Board, type BoardEvent, type Format } from './board';
+import type { Seat, ServeChoice } from './serve';
+
+export const UNDO_STEPS = 500;
+
+/** What is settled before the first rally. The saved match takes this id, so it is saved once. */
+export interface LiveSetup extends Habits, Teams, ServeChoice {
+  id: string;
+  startedAt: string;
+  usOnLeft: boolean;
+}
+
+export interface LiveSession {
+  setup: LiveSetup;
+  format: Format;
+  board: Board;
+  /** All that has happened and not been undone. The checkpoint is this list, played again. */
+  events: readonly BoardEvent[];
+  undoStack: readonly { board: Board; eventCount: number }[];
+}
+
+export function startSession(setup: LiveSetup, { gamesToWin, target, cap, interval }: Rules): LiveSession {
+  const format = { gamesToWin, target, cap, interval, doubles: isDoubles(setup.discipline) };
+  return { setup, format, board: openingBoard(setup, setup.usOnLeft), events: [], undoStack: [] };
+}
+
+/** Answering a prompt is part of the rally that raised it, so one Undo always takes back a point or a correction. */
+export function withEvent(session: LiveSession, event: BoardEvent): LiveSession {
+  const { board, events, undoStack } = session;
+  const next = afterEvent(session.format, board, event);
+  if (next === board) return session;
+  return {
+    ...session,
+    board: next,
+    events: [...events, event],
+    undoStack: board.prompt ? undoStack : [...undoStack, { board, eventCount: events.length }].slice(-UNDO_STEPS),
+  };
+}
+
+export function undone(session: LiveSession): LiveSession {
+  const step = session.undoStack.at(-1);
+  if (!step) return session;
+  const events = session.events.slice(0, step.eventCount);
+  return { ...session, board: step.board, events, undoStack: session.undoStack.slice(0, -1) };
+}
+
+export const playerAt = ({ partnerId, opponentIds }: Teams, seat: Seat, selfId: string) =>
+  ({ us1: selfId, us2: partnerId, them1: opponentIds[0], them2: opponentIds[1] })[seat] ?? null;
+
+const ENDINGS = {
+  stopped: { status: 'stopped', result: 'none' },
+  weRetired: { status: 'retired', result: 'loss' },
+  theyRetired: { status: 'retired', result: 'win' },
+} as const;
+
+/** How a match ended before its last rally. */
+export type Ending = keyof typeof ENDINGS;
+
+/** The form, filled in from the board. A game in which no rally was played is left out. */
+export function draftOfSession({ setup, board }: LiveSession, ending?: Ending): Draft {
+  return {
+    ...blankDraft(setup.id, setup, setup.startedAt),
+    ...(ending && ENDINGS[ending]),
+    lineup: lineupOf(setup),
+    rows: rowsOf(allGames(board).filter((game) => game.rallies.winners)),
+    fromLive: true,
+  };
+}
