@@ -1,0 +1,21 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { PickedFile } from '@/domain/backup/readBackup';
+
+import { FILE_KINDS, type OutgoingFile } from './fileTypes';
+
+/** Handing over opens the share sheet. */
+export function writeFile(name: string, kind: 'json' | 'csv', text: string): OutgoingFile {
+  const file = new File(Paths.cache, `${name}.${kind}`);
+  file.create({ overwrite: true });
+  file.write(text);
+  return { text: () => file.text(), handOver: () => shareAsync(file.uri, FILE_KINDS[kind]) };
+}
+
+/** Any type is offered, because backups get renamed on their way between devices. */
+export async function pickFile(): Promise<PickedFile | null> {
+  const asset = (await getDocumentAsync()).assets?.[0];
+  return asset ? new File(asset.uri) : null;
+}

@@ -1,0 +1,6 @@
+import { holdSplash } from '@/services/systemChrome';
+
+import { start } from './startupStore';
+
+holdSplash();
+void start();
