@@ -1,0 +1,66 @@
+import { PortalProvider } from '@gorhom/portal';
+import { reloadAppAsync } from 'expo';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HouseAd } from '@/components/pro/HouseAd';
+import { Inert } from '@/components/ui/Inert';
+import { strings } from '@/constants/strings';
+import { ThemeContext, useChosenTheme } from '@/hooks/useTheme';
+import { useHouseAd } from '@/services/localAds';
+import { hideSplash, paintSystem } from '@/services/systemChrome';
+import { useDialog } from '@/store/dialogStore';
+import { useSettings } from '@/store/settingsStore';
+import { useOpenSheets } from '@/store/sheetStore';
+import { useStartup } from '@/store/startupStore';
+import { useTransfer } from '@/store/transferStore';
+
+import { DialogHost } from './DialogHost';
+import { Fault } from './Fault';
+import { ProgressDialog } from './ProgressDialog';
+import { ToastHost } from './ToastHost';
+
+function Layers({ children }: { children: ReactNode }) {
+  const finishAd = useHouseAd((state) => state.finish);
+  const asking = useDialog((state) => state.open !== null);
+  const progress = useTransfer((state) => state.progress);
+  const sheetOpen = useOpenSheets((open) => open > 0);
+  return (
+    <>
+      <Inert inert={asking}>
+        <PortalProvider>
+          <Inert inert={sheetOpen || !!finishAd || !!progress}>{children}</Inert>
+        </PortalProvider>
+        {finishAd && <HouseAd onEnd={finishAd} />}
+        {progress && <ProgressDialog {...progress} />}
+        <ToastHost />
+      </Inert>
+      <DialogHost />
+    </>
+  );
+}
+
+/** The theme, the wait for the records, and the hosts that lie over every screen. */
+export function Root({ children }: { children: ReactNode }) {
+  const theme = useChosenTheme();
+  const choice = useSettings((settings) => settings.theme);
+  const phase = useStartup((state) => state.phase);
+  useEffect(() => paintSystem(choice, theme.page), [choice, theme.page]);
+  useEffect(() => {
+    if (phase !== 'opening') hideSplash();
+  }, [phase]);
+  return (
+    <ThemeContext value={theme}>
+      <View role="main" style={[styles.root, { backgroundColor: theme.page }]}>
+        <StatusBar style={theme.dark ? 'light' : 'dark'} />
+        {phase === 'ready' && <Layers>{children}</Layers>}
+        {phase !== 'ready' && phase !== 'opening' && (
+          <Fault {...strings.startup[phase]} onRetry={phase === 'otherTab' ? undefined : () => void reloadAppAsync()} />
+        )}
+      </View>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,61 @@
+import { useEffect } from 'react';
+import { Animated, StyleSheet } from 'react-native';
+
+import { radius, space } from '@/constants/theme';
+import { useMotion } from '@/hooks/useMotion';
+import { useTheme } from '@/hooks/useTheme';
+import { announce } from '@/services/announce';
+
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+const LOOKS = {
+  problem: { hue: 'red', icon: 'problem' },
+  warning: { hue: 'amber', icon: 'problem' },
+  done: { hue: 'green', icon: 'done' },
+} as const;
+
+interface NoticeProps {
+  message: string;
+  kind?: keyof typeof LOOKS;
+  action?: { label: string; onPress: () => void } | false;
+  /** The notice shakes, and is spoken again, when this changes. */
+  attempt?: number;
+  testID?: string;
+}
+
+export function Notice({ message, kind = 'problem', action, attempt, testID }: NoticeProps) {
+  const { hue, icon } = LOOKS[kind];
+  const colours = useTheme().hues[hue];
+  const shake = useMotion(attempt, { milliseconds: 250, onMount: attempt !== undefined });
+  const translateX = shake.interpolate({ inputRange: [0, 0.25, 0.5, 0.75, 1], outputRange: [0, -6, 6, -3, 0] });
+  useEffect(() => announce(message), [message, attempt]);
+  return (
+    <Animated.View
+      testID={testID}
+      style={[styles.notice, { backgroundColor: colours.tint, transform: [{ translateX }] }]}
+    >
+      <Row style={styles.message}>
+        <Icon name={icon} color={colours.text} />
+        <Text variant="small" tone={hue} fill>
+          {message}
+        </Text>
+      </Row>
+      {action && <Button kind="plain" hue={hue} {...action} />}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.md,
+    borderRadius: radius.input,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 190, paddingVertical: space.sm + 2 },
+});

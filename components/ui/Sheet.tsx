@@ -1,0 +1,117 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { strings } from '@/constants/strings';
+import { layout, radius, space } from '@/constants/theme';
+import { useBackPress } from '@/hooks/useBackPress';
+import { useTheme } from '@/hooks/useTheme';
+import { holdSheetOpen } from '@/store/sheetStore';
+
+import { IconButton } from './Button';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+const SNAP_POINTS = ['88%'];
+const SLIDE = { duration: 200 };
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Keep typed text in state inside these children: state above the portal reaches them late and drops keys. */
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel={strings.close} />
+  );
+}
+
+function Handle() {
+  const { border } = useTheme();
+  return (
+    <View style={styles.handle}>
+      <View style={[styles.grip, { backgroundColor: border }]} />
+    </View>
+  );
+}
+
+function Background({ style }: { style?: View['props']['style'] }) {
+  const { card } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: card }]} />;
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const { top, left, right } = useSafeAreaInsets();
+  useBackPress(onClose);
+  useEffect(holdSheetOpen, []);
+  useEffect(() => Keyboard.dismiss, []);
+  return (
+    <Portal>
+      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          snapPoints={SNAP_POINTS}
+          animationConfigs={SLIDE}
+          enableDynamicSizing={false}
+          enablePanDownToClose
+          topInset={top}
+          onClose={onClose}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+        >
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={onClose}
+            style={[styles.content, { paddingLeft: left, paddingRight: right }]}
+          >
+            <Row style={styles.title}>
+              <Text variant="heading" role="heading" aria-level={2} fill>
+                {title}
+              </Text>
+              <IconButton icon="close" label={strings.close} testID="sheet-close" onPress={onClose} />
+            </Row>
+            {children}
+          </View>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Portal>
+  );
+}
+
+/** A sheet's scrolling form, over buttons that stay in reach. */
+export function SheetForm({ actions, children }: { actions: ReactNode; children: ReactNode }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View style={styles.form}>{children}</View>
+      </BottomSheetScrollView>
+      <Row style={[styles.actions, { marginBottom: bottom }]}>{actions}</Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, pointerEvents: 'none' },
+  handle: { alignItems: 'center', padding: space.sm },
+  grip: { width: 40, height: 4, borderRadius: radius.pill },
+  content: { flex: 1, width: '100%', maxWidth: layout.contentWidth, alignSelf: 'center' },
+  title: { paddingLeft: space.lg, paddingRight: space.xs },
+  form: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.lg },
+  actions: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

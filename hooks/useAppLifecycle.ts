@@ -1,0 +1,32 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+import { reminders } from '@/services/reminders';
+import { checkUnlock } from '@/store/proStore';
+import { syncReminder } from '@/store/reminderStore';
+import { useSettings } from '@/store/settingsStore';
+import { checkToday } from '@/store/todayStore';
+
+const MINUTE_MS = 60_000;
+
+/** Keeps the app in step with the clock and the system, and answers a tap on the reminder. */
+export function useAppLifecycle() {
+  useEffect(() => {
+    const timer = setInterval(checkToday, MINUTE_MS);
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      checkToday();
+      void checkUnlock();
+      if (useSettings.getState().reminderOn) void syncReminder();
+    });
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, []);
+
+  const pathname = usePathname();
+  const openForm = useEffectEvent(() => pathname !== '/log' && router.navigate('/log'));
+  useEffect(() => reminders?.onOpened(() => openForm()), []);
+}

@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+
+import { inPeriod, type Period } from '@/domain/period';
+import { periodStats } from '@/domain/stats/periodStats';
+import { proStats } from '@/domain/stats/proStats';
+import { monthOf } from '@/domain/time';
+import { useAllowed } from '@/store/proStore';
+import { useRecords } from '@/store/recordsStore';
+import { useToday } from '@/store/todayStore';
+
+import { useWhileFocused } from './useWhileFocused';
+
+export function useStats(period: Period) {
+  const { matches, players, ruleSets, selfId, historyLoaded } = useWhileFocused(useRecords);
+  const today = useToday();
+  const unlocked = useAllowed('statCards');
+  const counted = useMemo(() => inPeriod(matches, period, today), [matches, period, today]);
+  const stats = useMemo(() => periodStats(counted, players), [counted, players]);
+  const pro = useMemo(
+    () => (unlocked ? proStats(counted, players, ruleSets, selfId) : null),
+    [unlocked, counted, players, ruleSets, selfId],
+  );
+  return { historyLoaded, matches, month: monthOf(today), stats, pro };
+}
