@@ -1,0 +1,131 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { AdBanner } from '@/components/pro/AdBanner';
+import { MatchRow } from '@/components/shared/MatchRow';
+import { TransferReport } from '@/components/shared/TransferReport';
+import { Button } from '@/components/ui/Button';
+import { Card, ListCard } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Figures } from '@/components/ui/Figures';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Row } from '@/components/ui/Stack';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { strings } from '@/constants/strings';
+import { hueOf, space } from '@/constants/theme';
+import { homeFigures } from '@/domain/stats/home';
+import { winRate } from '@/domain/stats/tally';
+import { useSelf } from '@/hooks/usePlayers';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
+import { useLive } from '@/store/liveStore';
+import { useRecords } from '@/store/recordsStore';
+import { useToday } from '@/store/todayStore';
+import { restoreBackup } from '@/store/transferStore';
+import { editPlayerLink } from '@/utils/links';
+
+import { ResumeHero, StreakHero } from './Hero';
+
+const say = strings.home;
+
+function OwnName() {
+  const self = useSelf();
+  if (!self) return null;
+  return (
+    <Touchable
+      wide
+      accessibilityHint={say.editProfile}
+      onPress={() => router.navigate(editPlayerLink(self.id))}
+      style={styles.name}
+    >
+      <Text variant="heading" numberOfLines={1}>
+        {self.name}
+      </Text>
+      <Tag
+        label={self.grade ? strings.players.gradeOf(self.grade) : strings.players.ungraded}
+        hue={self.grade ? hueOf.grade[self.grade] : 'grey'}
+      />
+    </Touchable>
+  );
+}
+
+function StartButtons() {
+  return (
+    <Row wrap>
+      <Button fill icon="add" label={say.logMatch} onPress={() => router.navigate('/log')} style={styles.start} />
+      <Button
+        fill
+        kind="grey"
+        icon="live"
+        label={say.liveShort}
+        aria-label={say.live}
+        onPress={() => router.navigate('/live?setup=new')}
+        style={styles.start}
+      />
+    </Row>
+  );
+}
+
+function FirstVisit() {
+  return (
+    <>
+      <EmptyState icon="shuttle" title={say.emptyTitle} message={say.emptyMessage}>
+        <StartButtons />
+        <Button kind="plain" label={strings.settings.restoreBackup} testID="home-restore" onPress={restoreBackup} />
+      </EmptyState>
+      <TransferReport />
+    </>
+  );
+}
+
+export function HomeScreen() {
+  const { matches } = useWhileFocused(useRecords);
+  const { session } = useWhileFocused(useLive);
+  const { streak, month, latest } = homeFigures(matches, useToday());
+  const figures = [
+    { label: say.winRate, value: strings.percent(winRate(month)), tone: 'accent', testID: 'month-rate' },
+    { label: say.record, value: strings.tally(month) },
+    { label: say.played, value: String(month.matches) },
+  ] as const;
+  return (
+    <Screen isTab title={strings.tabs.index} testID="home">
+      {latest.length > 0 && <OwnName />}
+      {session && <ResumeHero session={session} />}
+      {latest.length === 0 ? (
+        <FirstVisit />
+      ) : (
+        <>
+          <StreakHero streak={streak} quiet={session !== null} />
+          <Card title={strings.period.thisMonth}>
+            <Figures figures={figures} />
+            <StartButtons />
+          </Card>
+          <Section
+            title={say.latest}
+            aside={<Button kind="plain" label={say.seeAll} onPress={() => router.navigate('/history')} />}
+          >
+            <ListCard>
+              {latest.map((match) => (
+                <MatchRow key={match.id} match={match} testID="recent-match" />
+              ))}
+            </ListCard>
+          </Section>
+        </>
+      )}
+      <AdBanner />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.sm,
+    marginVertical: -space.sm,
+  },
+  start: { minWidth: '45%' },
+});

@@ -1,0 +1,102 @@
+import { router } from 'expo-router';
+
+import { Facts } from '@/components/shared/Facts';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { Column, Row } from '@/components/ui/Stack';
+import { Tag } from '@/components/ui/Tag';
+import { Text } from '@/components/ui/Text';
+import { strings } from '@/constants/strings';
+import { hueOf } from '@/constants/theme';
+import { referenced, type Match } from '@/domain/records';
+import { dayOf, timeOf } from '@/domain/time';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { deleteMatch } from '@/store/matchActions';
+import { useRecords } from '@/store/recordsStore';
+import { dayLabel } from '@/utils/dateLabels';
+import { goBack } from '@/utils/goBack';
+
+import { RunOfPlay } from './RunOfPlay';
+import { ScoreTable } from './ScoreTable';
+
+const say = strings.match;
+const { field } = strings;
+
+export function MatchScreen({ match }: { match: Match }) {
+  const rules = useRecords((state) => referenced(state.ruleSets, match.rulesId));
+  const form = (from: string) => ({ pathname: '/log', params: { from, match: match.id } }) as const;
+  const remove = useSingleFlight(async () => (await deleteMatch(match)) && goBack());
+  return (
+    <Screen
+      title={say.title}
+      actions={
+        <>
+          <IconButton
+            icon="share"
+            label={say.share}
+            testID="share-match"
+            onPress={() => router.navigate({ pathname: '/share', params: { match: match.id } })}
+          />
+          <IconButton
+            icon="edit"
+            label={strings.edit}
+            testID="edit-match"
+            onPress={() => router.navigate(form('edit'))}
+          />
+          <IconButton icon="delete" label={strings.delete} testID="delete-match" onPress={remove} />
+        </>
+      }
+    >
+      <Column testID="match-detail">
+        <Column gap="xs">
+          <Text variant="label" tone="secondary">
+            {`${dayLabel(dayOf(match.playedAt))} · ${timeOf(match.playedAt)}`}
+          </Text>
+          <Row wrap>
+            <Text variant="figure" tone={hueOf.result[match.result]} role="heading" aria-level={2}>
+              {strings.result[match.result]}
+            </Text>
+            <Tag label={strings.discipline[match.discipline]} hue={hueOf.discipline[match.discipline]} />
+            {match.status !== 'completed' && <Tag label={strings.status[match.status]} hue="amber" />}
+            {match.fromLive && <Tag label={say.scoredLive} />}
+          </Row>
+          <Text tone="secondary">{strings.scores(match.games) || say.noGames}</Text>
+        </Column>
+        <ScoreTable match={match} rules={rules} />
+      </Column>
+      {/* Not in a footer, where the second tap of a double tap on Save would land. Each takes this screen's place, so a club night piles up none. */}
+      <Row wrap>
+        <Button fill icon="add" label={say.next} testID="next-match" onPress={() => router.replace(form('next'))} />
+        <Button
+          fill
+          kind="grey"
+          icon="rematch"
+          label={say.rematch}
+          testID="rematch"
+          onPress={() => router.replace(form('rematch'))}
+        />
+        <Button
+          fill
+          kind="grey"
+          icon="live"
+          label={say.liveRematch}
+          testID="live-rematch"
+          onPress={() => router.replace({ pathname: '/live', params: { setup: match.id } })}
+        />
+      </Row>
+      <RunOfPlay games={match.games} />
+      <Card title={strings.entry.details} icon="details">
+        <Facts
+          facts={[
+            [field.matchType, strings.matchType[match.matchType]],
+            [field.rules, rules.preset ? rules.name : `${rules.name}. ${strings.rules.limits(rules)}`],
+            [field.venue, match.venue],
+            [field.feeling, match.feeling && `${strings.feeling[match.feeling]} (${match.feeling}/5)`],
+            [field.notes, match.notes],
+          ]}
+        />
+      </Card>
+    </Screen>
+  );
+}
