@@ -1,0 +1,79 @@
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { strings } from '@/constants/strings';
+import { isLoveAll, serveOf } from '@/domain/live/board';
+import type { LiveSession } from '@/domain/live/session';
+import { SIDES } from '@/domain/records';
+import type { SeatNames } from '@/hooks/useSeatNames';
+import { recordEvent } from '@/store/liveStore';
+
+import { Court } from './Court';
+import { ServeChooser } from './ServeChooser';
+
+const say = strings.live;
+
+interface AdjustDialogProps {
+  session: LiveSession;
+  names: SeatNames;
+  showCourt: boolean;
+  onClose: () => void;
+}
+
+/** For when the players stand differently from the board. Nothing here touches the score. */
+export function AdjustDialog({ session: { format, board }, names, showCourt, onClose }: AdjustDialogProps) {
+  const serve = serveOf(format, board);
+  return (
+    <Dialog
+      title={say.adjustTitle}
+      testID="adjust-dialog"
+      onDismiss={onClose}
+      actions={<Button fill label={say.done} testID="adjust-done" onPress={onClose} />}
+    >
+      {showCourt && <Court serve={serve} {...board} doubles={format.doubles} nameOf={names.seat} />}
+      <Text variant="small" tone="secondary">
+        {`${say.serveLine(names.seat(serve.server), names.seat(serve.receiver), serve.court)}. ${say.adjustHint}`}
+      </Text>
+      <Row wrap>
+        <Button
+          fill
+          kind="grey"
+          icon="swap"
+          label={say.swapEnds}
+          testID="adjust-ends"
+          onPress={() => recordEvent({ type: 'swapEnds' })}
+        />
+        <Button
+          fill
+          kind="grey"
+          icon="shuttle"
+          label={say.switchServe}
+          testID="adjust-serve"
+          onPress={() => recordEvent({ type: 'switchServe' })}
+        />
+        {format.doubles &&
+          SIDES.map((side) => (
+            <Button
+              key={side}
+              fill
+              kind="grey"
+              icon="swapCourts"
+              label={say.swapCourts[side]}
+              testID={`adjust-courts-${side}`}
+              onPress={() => recordEvent({ type: 'swapCourts', side })}
+            />
+          ))}
+      </Row>
+      {isLoveAll(board) && format.doubles && (
+        <ServeChooser
+          choice={serve}
+          sides={SIDES}
+          doubles
+          nameOf={names.seat}
+          onChange={(choice) => recordEvent({ type: 'chooseServe', ...choice })}
+        />
+      )}
+    </Dialog>
+  );
+}
