@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+
+import { Meter } from '@/components/ui/Meter';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { strings } from '@/constants/strings';
+import { decided, winRate, type Tally } from '@/domain/stats/tally';
+
+export function NotEnough({ because }: { because?: string }) {
+  return (
+    <Column gap="xs">
+      <Text tone="secondary">{strings.stats.notEnough}</Text>
+      {because && (
+        <Text variant="caption" tone="secondary">
+          {because}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+interface RateRowsProps {
+  rows: readonly (readonly [label: string, tally: Tally | undefined])[];
+  /** Why there may be nothing to count. */
+  because?: string;
+}
+
+/** A win rate with its W–L for each group that has a result. */
+export function RateRows({ rows, because }: RateRowsProps) {
+  const counted = rows.flatMap(([label, tally]) => (tally && decided(tally) ? { label, tally } : []));
+  if (!counted.length) return <NotEnough because={because} />;
+  return counted.map(({ label, tally }) => (
+    <Column key={label} gap="xs" accessible>
+      <Row>
+        <Text fill>{label}</Text>
+        <Text variant="small" tone="secondary">
+          {strings.tally(tally)}
+        </Text>
+        <Text variant="strong" style={styles.rate}>
+          {strings.percent(winRate(tally))}
+        </Text>
+      </Row>
+      <Meter fraction={winRate(tally) ?? 0} />
+    </Column>
+  ));
+}
+
+const styles = StyleSheet.create({ rate: { minWidth: 46, textAlign: 'right' } });
