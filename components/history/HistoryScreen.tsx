@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState, Loading } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { Segmented } from '@/components/ui/Segmented';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { strings } from '@/constants/strings';
+import { space } from '@/constants/theme';
+import { activeFilterCount, datedList, filterMatches, NO_FILTERS } from '@/domain/history';
+import { tallyOf } from '@/domain/stats/tally';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
+import { useRecords } from '@/store/recordsStore';
+import { useToday } from '@/store/todayStore';
+
+import { CalendarView } from './CalendarView';
+import { FilterSheet } from './FilterSheet';
+import { HistoryList } from './HistoryList';
+
+const say = strings.history;
+const VIEWS = ['list', 'calendar'] as const;
+
+export function HistoryScreen() {
+  const { matches, historyLoaded } = useWhileFocused(useRecords);
+  const today = useToday();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('list');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filtering, setFiltering] = useState(false);
+  const found = useMemo(() => filterMatches(matches, filters, today), [matches, filters, today]);
+  const items = useMemo(() => datedList(found), [found]);
+  const active = activeFilterCount(filters);
+  const clear = { label: say.clear, testID: 'filter-clear', onPress: () => setFilters(NO_FILTERS) };
+
+  function body() {
+    if (!historyLoaded) return <Loading />;
+    if (found.length)
+      return view === 'list' ? (
+        <HistoryList items={items} scrollKey={filters} />
+      ) : (
+        <CalendarView matches={found} today={today} />
+      );
+    return (
+      <ScrollView>
+        {active ? (
+          <EmptyState icon="filter" title={say.noneFound}>
+            <Button {...clear} />
+          </EmptyState>
+        ) : (
+          <EmptyState icon="history" title={say.emptyTitle} message={say.emptyMessage}>
+            <Button icon="add" label={strings.home.logMatch} onPress={() => router.navigate('/log')} />
+          </EmptyState>
+        )}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <Screen
+      isTab
+      isList
+      title={strings.tabs.history}
+      actions={
+        <Button
+          kind="plain"
+          icon="filter"
+          label={say.filtersOn(active)}
+          testID="open-filters"
+          onPress={() => setFiltering(true)}
+        />
+      }
+    >
+      <Column gap="none" style={styles.top}>
+        <Segmented
+          label={say.view}
+          values={VIEWS}
+          labelOf={(value) => say.views[value]}
+          value={view}
+          onChange={setView}
+          testID="view"
+        />
+        {active > 0 && found.length > 0 && (
+          <Row>
+            <Text variant="small" tone="secondary" testID="filter-summary" fill>
+              {`${strings.matches(found.length)} · ${strings.tally(tallyOf(found))}`}
+            </Text>
+            <Button kind="plain" {...clear} />
+          </Row>
+        )}
+      </Column>
+      {body()}
+      {filtering && (
+        <FilterSheet
+          filters={filters}
+          onClose={() => setFiltering(false)}
+          onApply={(chosen) => {
+            setFilters(chosen);
+            setFiltering(false);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
+});

@@ -1,0 +1,92 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { PlayerRow } from '@/components/shared/PlayerRow';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchInput } from '@/components/ui/Input';
+import { Screen } from '@/components/ui/Screen';
+import { Segmented } from '@/components/ui/Segmented';
+import { Column } from '@/components/ui/Stack';
+import { strings } from '@/constants/strings';
+import { layout, space } from '@/constants/theme';
+import { byName, searchPlayers } from '@/domain/players';
+import { useTheme } from '@/hooks/useTheme';
+import { useWhileFocused } from '@/hooks/useWhileFocused';
+import { useRecords } from '@/store/recordsStore';
+import { playerLink } from '@/utils/links';
+
+const say = strings.players;
+const FILTERS = ['active', 'archived'] as const;
+
+export function PlayersScreen() {
+  const theme = useTheme();
+  const { players } = useWhileFocused(useRecords);
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('active');
+  const [typed, setTyped] = useState('');
+  const listed = useMemo(
+    () =>
+      [...players.values()]
+        .filter((player) => !player.isSelf && player.archived === (filter === 'archived'))
+        .sort(byName),
+    [players, filter],
+  );
+  return (
+    <Screen
+      isTab
+      isList
+      title={strings.tabs.players}
+      actions={
+        <Button
+          kind="plain"
+          icon="addPlayer"
+          label={say.add}
+          testID="add-player"
+          onPress={() => router.navigate('/edit-player')}
+        />
+      }
+    >
+      <Column gap="sm" style={styles.top}>
+        <SearchInput label={say.search} value={typed} onChangeText={setTyped} testID="players-search" />
+        <Segmented
+          label={say.show}
+          values={FILTERS}
+          labelOf={(value) => say.filter[value]}
+          value={filter}
+          onChange={setFilter}
+          testID="players"
+        />
+      </Column>
+      <FlashList
+        data={searchPlayers(listed, typed)}
+        keyExtractor={(player) => player.id}
+        renderItem={({ item }) => (
+          <PlayerRow
+            player={item}
+            testID="player-row"
+            onPress={() => router.navigate(playerLink(item.id))}
+            style={[styles.row, { backgroundColor: theme.card, borderColor: theme.border }]}
+          />
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListEmptyComponent={
+          listed.length ? (
+            <EmptyState icon="players" title={say.noneFound} />
+          ) : (
+            <EmptyState icon="players" title={say.emptyTitle[filter]} message={say.emptyMessage[filter]} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { padding: space.lg },
+  content: { paddingBottom: layout.floatingClearance },
+  row: { borderBottomWidth: 1 },
+});

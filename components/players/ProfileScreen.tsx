@@ -1,0 +1,86 @@
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/Input';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { strings } from '@/constants/strings';
+import { checkProfile, isTooLong, profileDraftOf, type ProfileDraft } from '@/domain/players';
+import { GRADES, HANDS, TEXT_LIMITS } from '@/domain/records';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { saveProfile } from '@/store/playerActions';
+import { useRecords } from '@/store/recordsStore';
+import { goBack } from '@/utils/goBack';
+
+const say = strings.players;
+const { field } = strings;
+
+/** Edits a player or the user's own profile. Without an id, adds a player. */
+export function ProfileScreen({ id }: { id: string | undefined }) {
+  const player = useRecords((state) => state.players.get(id ?? ''));
+  const [opening] = useState(profileDraftOf(player));
+  const [draft, setDraft] = useState(opening);
+  const [problem, setProblem] = useState<string | null>(null);
+  const [saved, setSaved] = useState(false);
+  const waiveGuard = useLeaveGuard(JSON.stringify(draft) !== JSON.stringify(opening), strings.askDiscard);
+
+  function change(changes: Partial<ProfileDraft>) {
+    setDraft((latest) => ({ ...latest, ...changes }));
+    setProblem(null);
+  }
+
+  const save = useSingleFlight(async () => {
+    if (saved) return;
+    const profile = checkProfile(draft);
+    if (!profile.ok) return setProblem(say.problem[profile.problem]);
+    const written = await saveProfile(profile.value, player);
+    if (!written.ok) return setProblem(written.problem);
+    setSaved(true);
+    waiveGuard();
+    goBack();
+  });
+
+  const text = (name: 'name' | 'club' | 'styleNotes') => ({
+    label: field[name],
+    value: draft[name],
+    onChangeText: (typed: string) => change({ [name]: typed }),
+    error: isTooLong(name, draft[name]) && strings.tooLong(TEXT_LIMITS[name]),
+    testID: `profile-${name}`,
+  });
+
+  return (
+    <Screen
+      title={!player ? say.add : player.isSelf ? say.profileTitle : say.editTitle}
+      footer={
+        <>
+          {problem && <Notice message={problem} testID="profile-error" />}
+          <Button label={strings.save} testID="save-profile" onPress={save} />
+        </>
+      }
+    >
+      <Field {...text('name')} autoCapitalize="words" autoCorrect={false} autoFocus={!player} />
+      <ChipGroup
+        label={field.grade}
+        values={GRADES}
+        labelOf={String}
+        value={draft.grade}
+        onChange={(grade) => change({ grade })}
+        onClear={() => change({ grade: null })}
+        testID="grade"
+      />
+      <Field {...text('club')} autoCapitalize="words" />
+      <ChipGroup
+        label={field.hand}
+        values={HANDS}
+        labelOf={(hand) => strings.hand[hand]}
+        value={draft.hand}
+        onChange={(hand) => change({ hand })}
+        onClear={() => change({ hand: null })}
+        testID="hand"
+      />
+      <Field {...text('styleNotes')} multiline />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+
+import { Initial } from '@/components/shared/PlayerRow';
+import { ListCard } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { strings } from '@/constants/strings';
+import { useSelf } from '@/hooks/usePlayers';
+import { editPlayerLink } from '@/utils/links';
+
+import { AppearanceCard } from './AppearanceCard';
+import { PurchaseCard } from './PurchaseCard';
+import { RecordsCard } from './RecordsCard';
+import { ReminderCard } from './ReminderCard';
+
+export function SettingsScreen() {
+  const self = useSelf();
+  return (
+    <Screen isTab title={strings.tabs.settings}>
+      {self && (
+        <ListCard>
+          <ListRow
+            title={self.name}
+            detail={`${self.grade ? strings.players.gradeOf(self.grade) : strings.players.ungraded} · ${strings.home.editProfile}`}
+            lead={<Initial name={self.name} />}
+            trail={<Icon name="forward" />}
+            testID="edit-profile"
+            onPress={() => router.navigate(editPlayerLink(self.id))}
+          />
+        </ListCard>
+      )}
+      <AppearanceCard />
+      <ReminderCard />
+      <RecordsCard />
+      <PurchaseCard />
+    </Screen>
+  );
+}

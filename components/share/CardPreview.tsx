@@ -1,0 +1,63 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { Linking, type View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Screen } from '@/components/ui/Screen';
+import { Row } from '@/components/ui/Stack';
+import { strings } from '@/constants/strings';
+import { useSingleFlight } from '@/hooks/useSingleFlight';
+import { saveCard, shareCard } from '@/services/cardImages';
+import { buyPro, useAllowed } from '@/store/proStore';
+import { showToast } from '@/store/toastStore';
+
+import { CardFace, type CardContent } from './CardFace';
+
+const say = strings.share;
+
+interface CardPreviewProps {
+  title: string;
+  fileName: string;
+  content: CardContent;
+  /** Sits above the card. */
+  children?: ReactNode;
+}
+
+export function CardPreview({ title, fileName, content, children }: CardPreviewProps) {
+  const card = useRef<View>(null);
+  const clean = useAllowed('cleanShareCards');
+  const [problem, setProblem] = useState<'refused' | 'failed' | null>(null);
+  const send = useSingleFlight(async (deliver: typeof saveCard | typeof shareCard) => {
+    const outcome = card.current ? await deliver(card.current, fileName).catch(() => 'failed' as const) : 'failed';
+    setProblem(outcome === 'refused' || outcome === 'failed' ? outcome : null);
+    if (outcome === 'saved') showToast({ tone: 'done', message: say.saved });
+  });
+  const toSettings = { label: strings.openSystemSettings, onPress: () => void Linking.openSettings() };
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          {problem && (
+            <Notice message={say[problem]} action={problem === 'refused' && toSettings} testID="share-error" />
+          )}
+          <Row>
+            <Button
+              fill
+              kind="grey"
+              icon="restore"
+              label={say.save}
+              testID="save-image"
+              onPress={() => send(saveCard)}
+            />
+            <Button fill icon="share" label={say.share} testID="share-image" onPress={() => send(shareCard)} />
+          </Row>
+        </>
+      }
+    >
+      {children}
+      <CardFace ref={card} {...content} />
+      {!clean && <Button kind="plain" label={say.removeWatermark} testID="remove-watermark" onPress={buyPro} />}
+    </Screen>
+  );
+}
