@@ -1,4 +1,3 @@
-// The order matters: crash reports hear everything after them, and the database opens while the screens load.
+// Crash reports start first, so that they hear a failure in anything after them.
 import './services/startCrashReports';
-import './store/startEarly';
-import 'expo-router/entry';
+import './components/shell/launch';

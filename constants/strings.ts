@@ -1,5 +1,6 @@
-const count = (amount: number, one: string, many = `${one}s`) =>
-  `${amount.toLocaleString('en')} ${amount === 1 ? one : many}`;
+// Not `toLocaleString`, whose first call loads locale data and holds up the start.
+const grouped = (amount: number) => String(amount).replace(/\B(?=(\d{3})+$)/g, ',');
+const count = (amount: number, one: string, many = `${one}s`) => `${grouped(amount)} ${amount === 1 ? one : many}`;
 const matches = (amount: number) => count(amount, 'match', 'matches');
 const IMPOSSIBLE = 'Impossible score for these rules';
 
@@ -278,8 +279,9 @@ export const strings = {
     },
     serveLine: (server: string, receiver: string, court: string) =>
       `${server} serves to ${receiver} from the ${court} court`,
-    pointTo: (team: string, points: number) => `${team}, ${count(points, 'point')}. Add a point`,
-    gamesWon: (games: number) => `${count(games, 'game')} won`,
+    pointTo: (team: string, points: number, games: number) =>
+      `${team}, ${count(points, 'point')}${games ? ` and ${count(games, 'game')}` : ''}. Add a point`,
+
     scoreCall: (ours: string, theirs: string, game: Score) => `${ours} ${game.ourScore}, ${theirs} ${game.theirScore}`,
     lastPoint: 'Last point',
     serving: { right: 'Right court', left: 'Left court' },

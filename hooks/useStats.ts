@@ -5,13 +5,12 @@ import { periodStats } from '@/domain/stats/periodStats';
 import { proStats } from '@/domain/stats/proStats';
 import { monthOf } from '@/domain/time';
 import { useAllowed } from '@/store/proStore';
-import { useRecords } from '@/store/recordsStore';
 import { useToday } from '@/store/todayStore';
 
-import { useWhileFocused } from './useWhileFocused';
+import { useRecordsWhileFocused } from './useWhileFocused';
 
 export function useStats(period: Period) {
-  const { matches, players, ruleSets, selfId, historyLoaded } = useWhileFocused(useRecords);
+  const { matches, players, ruleSets, selfId, historyLoaded } = useRecordsWhileFocused();
   const today = useToday();
   const unlocked = useAllowed('statCards');
   const counted = useMemo(() => inPeriod(matches, period, today), [matches, period, today]);

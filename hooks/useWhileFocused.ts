@@ -1,12 +1,21 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import type { StoreApi, UseBoundStore } from 'zustand';
+import { useStore, type StoreApi } from 'zustand';
+
+import { useLive } from '@/store/liveStore';
+import { useRecords } from '@/store/recordsStore';
 
 /** A store's state, held still while the screen is out of sight, so that a save or a point redraws only what shows. */
-export function useWhileFocused<State extends object>(useStore: UseBoundStore<StoreApi<State>>): State {
-  const focused = useIsFocused();
-  const current = useStore((state) => (focused ? state : null));
-  const [held, setHeld] = useState(useStore.getState);
-  if (current && current !== held) setHeld(current);
-  return current ?? held;
+function heldOutOfSight<State extends object>(store: StoreApi<State>) {
+  return function useWhileFocused(): State {
+    'use no memo';
+    const focused = useIsFocused();
+    const current = useStore(store, (state) => (focused ? state : null));
+    const [held, setHeld] = useState(store.getState);
+    if (current && current !== held) setHeld(current);
+    return current ?? held;
+  };
 }
+
+export const useRecordsWhileFocused = heldOutOfSight(useRecords);
+export const useLiveWhileFocused = heldOutOfSight(useLive);

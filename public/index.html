@@ -7,6 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
+    <link rel="preload" as="font" crossorigin href="/fonts/PretendardStd-Regular.woff2" />
+    <link rel="preload" as="font" crossorigin href="/fonts/PretendardStd-SemiBold.woff2" />
     <style>
       @font-face {
         font-family: 'Pretendard Std';

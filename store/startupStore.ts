@@ -27,8 +27,8 @@ export type Phase = 'opening' | 'otherTab' | 'ready' | StorageFault;
 
 export const useStartup = create<{ phase: Phase }>(() => ({ phase: 'opening' }));
 
-const FIRST_PAGE = 200;
-const LATER_PAGES = 1000;
+const SMALLEST_PAGE = 64;
+const LARGEST_PAGE = 1024;
 
 function resumeLiveMatch(checkpoint: string) {
   const session = resumeSession(checkpoint, useRecords.getState());
@@ -42,7 +42,7 @@ async function loadRecords(db: SQLiteDatabase, preferences: Promise<unknown>) {
   let matches: Match[] = [];
   let historyLoaded = false;
   async function readPage() {
-    const size = matches.length ? LATER_PAGES : FIRST_PAGE;
+    const size = Math.min(LARGEST_PAGE, Math.max(SMALLEST_PAGE, matches.length * 3));
     const page = await readMatches(db, size, matches.length);
     matches = matches.concat(page);
     historyLoaded = page.length < size;

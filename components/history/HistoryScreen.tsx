@@ -12,8 +12,8 @@ import { strings } from '@/constants/strings';
 import { space } from '@/constants/theme';
 import { activeFilterCount, datedList, filterMatches, NO_FILTERS } from '@/domain/history';
 import { tallyOf } from '@/domain/stats/tally';
-import { useWhileFocused } from '@/hooks/useWhileFocused';
-import { useRecords } from '@/store/recordsStore';
+import { useFirstPaintDone } from '@/hooks/useFirstPaintDone';
+import { useRecordsWhileFocused } from '@/hooks/useWhileFocused';
 import { useToday } from '@/store/todayStore';
 
 import { CalendarView } from './CalendarView';
@@ -21,16 +21,21 @@ import { FilterSheet } from './FilterSheet';
 import { HistoryList } from './HistoryList';
 
 const say = strings.history;
+const FIRST_SCREENFUL = 20;
 const VIEWS = ['list', 'calendar'] as const;
 
 export function HistoryScreen() {
-  const { matches, historyLoaded } = useWhileFocused(useRecords);
+  const { matches, historyLoaded } = useRecordsWhileFocused();
   const today = useToday();
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [filtering, setFiltering] = useState(false);
   const found = useMemo(() => filterMatches(matches, filters, today), [matches, filters, today]);
-  const items = useMemo(() => datedList(found), [found]);
+  const firstPaintDone = useFirstPaintDone();
+  const items = useMemo(
+    () => datedList(firstPaintDone ? found : found.slice(0, FIRST_SCREENFUL)),
+    [found, firstPaintDone],
+  );
   const active = activeFilterCount(filters);
   const clear = { label: say.clear, testID: 'filter-clear', onPress: () => setFilters(NO_FILTERS) };
 

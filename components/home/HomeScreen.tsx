@@ -19,9 +19,7 @@ import { hueOf, space } from '@/constants/theme';
 import { homeFigures } from '@/domain/stats/home';
 import { winRate } from '@/domain/stats/tally';
 import { useSelf } from '@/hooks/usePlayers';
-import { useWhileFocused } from '@/hooks/useWhileFocused';
-import { useLive } from '@/store/liveStore';
-import { useRecords } from '@/store/recordsStore';
+import { useLiveWhileFocused, useRecordsWhileFocused } from '@/hooks/useWhileFocused';
 import { useToday } from '@/store/todayStore';
 import { restoreBackup } from '@/store/transferStore';
 import { editPlayerLink } from '@/utils/links';
@@ -81,8 +79,8 @@ function FirstVisit() {
 }
 
 export function HomeScreen() {
-  const { matches } = useWhileFocused(useRecords);
-  const { session } = useWhileFocused(useLive);
+  const { matches } = useRecordsWhileFocused();
+  const { session } = useLiveWhileFocused();
   const { streak, month, latest } = homeFigures(matches, useToday());
   const figures = [
     { label: say.winRate, value: strings.percent(winRate(month)), tone: 'accent', testID: 'month-rate' },

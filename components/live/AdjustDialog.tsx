@@ -4,25 +4,26 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { strings } from '@/constants/strings';
 import { isLoveAll, serveOf } from '@/domain/live/board';
-import type { LiveSession } from '@/domain/live/session';
 import { SIDES } from '@/domain/records';
 import type { SeatNames } from '@/hooks/useSeatNames';
-import { recordEvent } from '@/store/liveStore';
+import { recordEvent, useLive } from '@/store/liveStore';
 
-import { Court } from './Court';
 import { ServeChooser } from './ServeChooser';
+import { BoardCourt, serveLine } from './ServeView';
 
 const say = strings.live;
 
 interface AdjustDialogProps {
-  session: LiveSession;
   names: SeatNames;
-  showCourt: boolean;
+  withCourt: boolean;
   onClose: () => void;
 }
 
 /** For when the players stand differently from the board. Nothing here touches the score. */
-export function AdjustDialog({ session: { format, board }, names, showCourt, onClose }: AdjustDialogProps) {
+export function AdjustDialog({ names, withCourt, onClose }: AdjustDialogProps) {
+  const session = useLive((state) => state.session);
+  if (!session) return null;
+  const { format, board } = session;
   const serve = serveOf(format, board);
   return (
     <Dialog
@@ -31,10 +32,8 @@ export function AdjustDialog({ session: { format, board }, names, showCourt, onC
       onDismiss={onClose}
       actions={<Button fill label={say.done} testID="adjust-done" onPress={onClose} />}
     >
-      {showCourt && <Court serve={serve} {...board} doubles={format.doubles} nameOf={names.seat} />}
-      <Text variant="small" tone="secondary">
-        {`${say.serveLine(names.seat(serve.server), names.seat(serve.receiver), serve.court)}. ${say.adjustHint}`}
-      </Text>
+      {withCourt && <BoardCourt names={names} />}
+      <Text variant="small" tone="secondary">{`${serveLine(session, names)}. ${say.adjustHint}`}</Text>
       <Row wrap>
         <Button
           fill

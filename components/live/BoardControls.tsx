@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Stack';
 import { strings } from '@/constants/strings';
@@ -10,7 +8,7 @@ interface BoardControlsProps {
   onOpen: (dialog: 'adjust' | 'end') => void;
 }
 
-export const BoardControls = memo(function BoardControls({ canUndo, onOpen }: BoardControlsProps) {
+export function BoardControls({ canUndo, onOpen }: BoardControlsProps) {
   return (
     <Row>
       <Button fill icon="undo" label={strings.undo} testID="undo" disabled={!canUndo} onPress={undoStep} />
@@ -32,4 +30,4 @@ export const BoardControls = memo(function BoardControls({ canUndo, onOpen }: Bo
       />
     </Row>
   );
-});
+}

@@ -1,24 +1,22 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { router, useIsFocused } from 'expo-router';
-import { memo, useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Header } from '@/components/ui/Header';
 import { Inert } from '@/components/ui/Inert';
 import { Notice } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stack';
 import { Tag } from '@/components/ui/Tag';
-import { Text } from '@/components/ui/Text';
 import { strings } from '@/constants/strings';
 import { space } from '@/constants/theme';
-import { serveOf, stakeFor } from '@/domain/live/board';
-import type { Ending, LiveSession } from '@/domain/live/session';
-import { SIDES, type Side } from '@/domain/records';
+import type { Ending } from '@/domain/live/session';
+import type { Side } from '@/domain/records';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSeatNames } from '@/hooks/useSeatNames';
 import { useTheme } from '@/hooks/useTheme';
-import { announce } from '@/services/announce';
 import { pulse } from '@/services/haptics';
 import { ask } from '@/store/dialogStore';
 import { discardLiveMatch, recordEvent, useLive } from '@/store/liveStore';
@@ -26,10 +24,10 @@ import { goBack } from '@/utils/goBack';
 
 import { AdjustDialog } from './AdjustDialog';
 import { BoardControls } from './BoardControls';
-import { Court } from './Court';
 import { EndDialog } from './EndDialog';
 import { Half } from './Half';
 import { PromptDialog } from './PromptDialog';
+import { ServeView } from './ServeView';
 
 const say = strings.live;
 
@@ -47,12 +45,25 @@ function KeepAwake() {
   return null;
 }
 
-const BoardHeader = memo(function BoardHeader({ title, subtitle }: { title: string; subtitle: string }) {
-  return <Header title={title} subtitle={subtitle} actions={<Tag solid hue="green" label={say.tag} />} />;
-});
+/** The parts of the match that shape the board. A plain rally changes none of them. */
+const useBoardShape = () =>
+  useLive(
+    useShallow(({ session }) => {
+      if (!session) return null;
+      const { setup, format, board, undoStack } = session;
+      const { earlierGames, usOnLeft, prompt } = board;
+      return { setup, format, earlierGames, usOnLeft, prompted: prompt !== null, canUndo: undoStack.length > 0 };
+    }),
+  );
 
-function Board({ session }: { session: LiveSession }) {
-  const { setup, format, board } = session;
+function Board({
+  setup,
+  format,
+  earlierGames,
+  usOnLeft,
+  prompted,
+  canUndo,
+}: NonNullable<ReturnType<typeof useBoardShape>>) {
   const { page } = useTheme();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -63,63 +74,36 @@ function Board({ session }: { session: LiveSession }) {
   const [dialog, setDialog] = useState<'adjust' | 'end' | null>(null);
   const waiveGuard = useLeaveGuard(true, say.askLeave);
 
-  const serve = serveOf(format, board);
-  const over = board.prompt?.kind === 'matchOver';
-  const serveLine = over ? '' : say.serveLine(names.seat(serve.server), names.seat(serve.receiver), serve.court);
-  const stake = SIDES.map((side) => stakeFor(format, board, side)).find(Boolean);
-  const call = [say.scoreCall(names.team('us'), names.team('them'), board.game), stake && say.stake[stake], serveLine]
-    .filter(Boolean)
-    .join('. ');
-  useEffect(() => announce(call), [call]);
-
   async function discard() {
     if (!(await ask(say.askDiscard))) return;
     waiveGuard();
     if (await discardLiveMatch()) goBack();
   }
 
-  const closeDialog = () => setDialog(null);
-  const half = (end: 'left' | 'right') => (
-    <Half end={end} session={session} names={names} low={height < 500} onPoint={scorePoint} />
-  );
-  const controls = <BoardControls canUndo={session.undoStack.length > 0} onOpen={setDialog} />;
-  const serveView = (
-    <Column gap="sm" style={landscape && [styles.between, { width: width * 0.28 }]}>
-      <Text
-        variant="strong"
-        centred
-        numberOfLines={landscape ? 4 : 2}
-        maxFontSizeMultiplier={1.2}
-        testID="serve-line"
-        style={styles.serveLine}
-      >
-        {serveLine}
-      </Text>
-      <Court
-        serve={serve}
-        positions={board.positions}
-        usOnLeft={board.usOnLeft}
-        doubles={format.doubles}
-        nameOf={names.seat}
-      />
-    </Column>
-  );
+  function endEarly(ending: Ending) {
+    setDialog(null);
+    openForm(ending);
+  }
+
+  const half = { format, names, low: height < 600, onPoint: scorePoint };
+  const controls = <BoardControls canUndo={canUndo} onOpen={setDialog} />;
 
   return (
     <View testID="board" style={[styles.fill, { backgroundColor: page }]}>
       {focused && <KeepAwake />}
       <Inert
-        inert={!!board.prompt || !!dialog}
+        inert={prompted || !!dialog}
         style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
       >
         <Row style={landscape && styles.topBar}>
           <Column fill>
-            <BoardHeader
-              title={strings.game(board.earlierGames.length + 1)}
+            <Header
+              title={strings.game(earlierGames.length + 1)}
               subtitle={
-                strings.scores(board.earlierGames) ||
+                strings.scores(earlierGames) ||
                 `${strings.discipline[setup.discipline]} · ${strings.rules.name(format)}`
               }
+              actions={<Tag solid hue="green" label={say.tag} />}
             />
           </Column>
           {landscape && controls}
@@ -129,43 +113,26 @@ function Board({ session }: { session: LiveSession }) {
             <Notice message={`${say.checkpointFailed} ${checkpointProblem}`} testID="checkpoint-error" />
           )}
           <Row fill style={styles.halves}>
-            {half('left')}
-            {landscape && serveView}
-            {half('right')}
+            <Half {...half} end="left" side={usOnLeft ? 'us' : 'them'} />
+            {landscape && <ServeView names={names} maxLines={5} style={[styles.between, { width: width * 0.28 }]} />}
+            <Half {...half} end="right" side={usOnLeft ? 'them' : 'us'} />
           </Row>
-          {!landscape && serveView}
+          {!landscape && <ServeView names={names} maxLines={3} />}
           {!landscape && controls}
         </Column>
       </Inert>
-      {board.prompt && !dialog && (
-        <PromptDialog
-          prompt={board.prompt}
-          session={session}
-          names={names}
-          onReview={() => openForm()}
-          onEnd={over ? discard : () => setDialog('end')}
-        />
+      {prompted && !dialog && (
+        <PromptDialog names={names} onReview={() => openForm()} onEnd={() => setDialog('end')} onDiscard={discard} />
       )}
-      {dialog === 'adjust' && (
-        <AdjustDialog session={session} names={names} showCourt={height >= 640} onClose={closeDialog} />
-      )}
-      {dialog === 'end' && (
-        <EndDialog
-          onClose={closeDialog}
-          onDiscard={discard}
-          onEnd={(ending) => {
-            closeDialog();
-            openForm(ending);
-          }}
-        />
-      )}
+      {dialog === 'adjust' && <AdjustDialog names={names} withCourt={height >= 640} onClose={() => setDialog(null)} />}
+      {dialog === 'end' && <EndDialog onEnd={endEarly} onDiscard={discard} onClose={() => setDialog(null)} />}
     </View>
   );
 }
 
 export function BoardScreen() {
-  const session = useLive((state) => state.session);
-  return session && <Board session={session} />;
+  const shape = useBoardShape();
+  return shape && <Board {...shape} />;
 }
 
 const styles = StyleSheet.create({
@@ -174,5 +141,4 @@ const styles = StyleSheet.create({
   body: { paddingHorizontal: space.sm, paddingBottom: space.sm },
   halves: { alignItems: 'stretch' },
   between: { justifyContent: 'center' },
-  serveLine: { flexShrink: 0, paddingVertical: space.xs },
 });

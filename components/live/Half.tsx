@@ -1,117 +1,122 @@
 import { useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
+import { Motion } from '@/components/ui/Motion';
 import { Row } from '@/components/ui/Stack';
-import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { strings } from '@/constants/strings';
 import { hueOf, radius, space } from '@/constants/theme';
-import { lastRallyWinner, serveOf, stakeFor } from '@/domain/live/board';
-import { seatsOf, sideOf } from '@/domain/live/serve';
-import type { LiveSession } from '@/domain/live/session';
+import { allGames, type Format } from '@/domain/live/board';
+import { seatsOf } from '@/domain/live/serve';
 import { pointsOf, type Side } from '@/domain/records';
 import { gamesWon } from '@/domain/rules';
-import { useMotion } from '@/hooks/useMotion';
 import type { SeatNames } from '@/hooks/useSeatNames';
+import { useSession } from '@/hooks/useSession';
 import { useTapOnly } from '@/hooks/useTapOnly';
 import { useTheme } from '@/hooks/useTheme';
 import { range } from '@/utils/collections';
 
+import { HalfStatus } from './HalfStatus';
+
 const say = strings.live;
 
+/** As large as two digits can be in the room that is left. */
 function Points({ points, side }: { points: number; side: Side }) {
   const [fontSize, setFontSize] = useState(96);
-  const scale = useMotion(points, { milliseconds: 180 }).interpolate({ inputRange: [0, 1], outputRange: [1.15, 1] });
+  const fit = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    setFontSize(Math.floor(Math.max(24, Math.min(layout.width / 1.48, layout.height / 1.05))));
   return (
-    <View
-      style={styles.stage}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setFontSize(Math.floor(Math.max(24, Math.min(layout.width / 1.48, layout.height / 1.1))))
-      }
-    >
-      <Animated.View style={[styles.figure, { transform: [{ scale }] }]}>
+    <View style={styles.stage} onLayout={fit}>
+      <Motion kind="pop" trigger={points} style={styles.figure}>
         <Text
           variant="heavy"
           tone={hueOf.side[side]}
           allowFontScaling={false}
           testID={`score-${side}`}
-          style={{ fontSize }}
+          style={[styles.digits, { fontSize }]}
         >
           {points}
         </Text>
-      </Animated.View>
+      </Motion>
     </View>
   );
 }
 
-interface HalfProps {
-  end: 'left' | 'right';
-  session: LiveSession;
+interface TeamProps {
+  side: Side;
+  format: Format;
   names: SeatNames;
   /** There is height for one line of names and one of tags only. */
   low: boolean;
+}
+
+function Team({ side, format, names, low, won }: TeamProps & { won: number }) {
+  const { solid } = useTheme().hues[hueOf.side[side]];
+  return (
+    <>
+      {(low ? [names.team(side)] : seatsOf(side, format.doubles).map(names.seat)).map((name, index) => (
+        <Text key={index} variant="title" numberOfLines={1} maxFontSizeMultiplier={1.2} centred style={styles.name}>
+          {name}
+        </Text>
+      ))}
+      {format.gamesToWin > 1 && (
+        <Row gap="xs" style={styles.games}>
+          {range(format.gamesToWin).map((game) => (
+            <View key={game} style={[styles.pip, { borderColor: solid }, game < won && { backgroundColor: solid }]} />
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
+
+interface HalfProps extends TeamProps {
+  end: 'left' | 'right';
   onPoint: (side: Side) => void;
 }
 
-/** One end of the court. Its team, name and colour change when ends do. */
-export function Half({ end, session: { format, board }, names, low, onPoint }: HalfProps) {
-  const side: Side = (end === 'left') === board.usOnLeft ? 'us' : 'them';
-  const hue = hueOf.side[side];
-  const { tint, solid } = useTheme().hues[hue];
+/** One end of the court. Its team, names and colour change when ends do. */
+export function Half({ end, side, format, names, low, onPoint }: HalfProps) {
+  const { tint } = useTheme().hues[hueOf.side[side]];
   const { watch, onPress } = useTapOnly(() => onPoint(side));
-
-  const points = pointsOf(board.game, side);
-  const serve = serveOf(format, board);
-  const serving = sideOf(serve.server) === side && board.prompt?.kind !== 'matchOver';
-  const stake = stakeFor(format, board, side);
-  const won = gamesWon(format, [...board.earlierGames, board.game], side);
-  const spoken = [
-    say.pointTo(names.team(side), points),
-    format.gamesToWin > 1 && say.gamesWon(won),
-    stake && say.stake[stake],
-  ];
-
+  const points = useSession(({ board }) => pointsOf(board.game, side)) ?? 0;
+  const won = useSession(({ board }) => gamesWon(format, allGames(board), side)) ?? 0;
   return (
     <View {...watch} style={styles.frame}>
       <Touchable
         wide
-        aria-label={spoken.filter(Boolean).join('. ')}
+        aria-label={say.pointTo(names.team(side), points, won)}
         testID={`half-${end}`}
         onPress={onPress}
-        style={[styles.half, { backgroundColor: tint, borderColor: serving ? solid : tint }]}
+        style={[styles.half, !low && styles.tall, { backgroundColor: tint }]}
       >
-        {(low ? [names.team(side)] : seatsOf(side, format.doubles).map(names.seat)).map((name, index) => (
-          <Text key={index} variant="title" numberOfLines={1} maxFontSizeMultiplier={1.2} centred style={styles.name}>
-            {name}
-          </Text>
-        ))}
-        {format.gamesToWin > 1 && (
-          <Row gap="xs" style={styles.games}>
-            {range(format.gamesToWin).map((game) => (
-              <View key={game} style={[styles.pip, { borderColor: solid }, game < won && { backgroundColor: solid }]} />
-            ))}
-          </Row>
-        )}
+        <Team side={side} format={format} names={names} low={low} won={won} />
         <Points points={points} side={side} />
-        <Row gap="xs" wrap style={[styles.tags, !low && styles.twoLines]}>
-          {stake && <Tag solid hue="red" label={say.stake[stake]} />}
-          {serving && <Tag solid hue={hue} icon="shuttle" label={say.serving[serve.court]} />}
-          {!stake && lastRallyWinner(board) === side && <Tag hue={hue} label={say.lastPoint} />}
-        </Row>
       </Touchable>
+      <HalfStatus side={side} low={low} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flex: 1, minWidth: 0 },
-  half: { flex: 1, paddingVertical: space.sm, borderWidth: 3, borderRadius: radius.sheet, overflow: 'hidden' },
-  name: { flexShrink: 0, paddingHorizontal: space.sm },
+  half: { flex: 1, paddingTop: space.md, paddingBottom: 34, borderRadius: radius.sheet, overflow: 'hidden' },
+  tall: { paddingBottom: 58 },
+  name: { flexShrink: 0, paddingHorizontal: space.md },
   games: { justifyContent: 'center', marginTop: 6 },
   pip: { width: 22, height: 10, borderWidth: 2, borderRadius: radius.pill },
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  figure: { position: 'absolute' },
-  tags: { minHeight: 24, justifyContent: 'center', alignContent: 'flex-start' },
-  twoLines: { minHeight: 48, flexDirection: 'column', flexWrap: 'nowrap', justifyContent: 'flex-start' },
+  stage: { flex: 1 },
+  // A fixed box, so that a new score moves nothing around it.
+  figure: {
+    position: 'absolute',
+    top: -space.xxxl,
+    right: 0,
+    bottom: -space.xxxl,
+    left: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+  digits: { flexShrink: 0 },
 });

@@ -4,9 +4,8 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { strings } from '@/constants/strings';
 import { allGames, BREAK_SECONDS, type Board, type Prompt } from '@/domain/live/board';
-import type { LiveSession } from '@/domain/live/session';
 import type { SeatNames } from '@/hooks/useSeatNames';
-import { recordEvent, undoStep } from '@/store/liveStore';
+import { recordEvent, undoStep, useLive } from '@/store/liveStore';
 
 import { Countdown } from './Countdown';
 import { ServeChooser } from './ServeChooser';
@@ -28,15 +27,18 @@ function wording(prompt: Prompt, board: Board, names: SeatNames) {
 }
 
 interface PromptDialogProps {
-  prompt: Prompt;
-  session: LiveSession;
   names: SeatNames;
   onReview: () => void;
   onEnd: () => void;
+  onDiscard: () => void;
 }
 
 /** One prompt for whatever has stopped play. */
-export function PromptDialog({ prompt, session: { board, format }, names, onReview, onEnd }: PromptDialogProps) {
+export function PromptDialog({ names, onReview, onEnd, onDiscard }: PromptDialogProps) {
+  const session = useLive((state) => state.session);
+  const prompt = session?.board.prompt;
+  if (!prompt) return null;
+  const { board, format } = session;
   const { title, changeEnds, action } = wording(prompt, board, names);
   const over = prompt.kind === 'matchOver';
   return (
@@ -68,7 +70,7 @@ export function PromptDialog({ prompt, session: { board, format }, names, onRevi
           icon={over ? 'delete' : 'end'}
           label={over ? say.discard : say.end}
           testID="prompt-end"
-          onPress={onEnd}
+          onPress={over ? onDiscard : onEnd}
         />
       </Row>
       {prompt.kind === 'gameOver' && (

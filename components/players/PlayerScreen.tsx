@@ -17,7 +17,7 @@ import { strings } from '@/constants/strings';
 import { recordWith } from '@/domain/stats/rankings';
 import { useLastSeen } from '@/hooks/useLastSeen';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
-import { useWhileFocused } from '@/hooks/useWhileFocused';
+import { useRecordsWhileFocused } from '@/hooks/useWhileFocused';
 import { removePlayer, setArchived } from '@/store/playerActions';
 import { useRecords } from '@/store/recordsStore';
 import { goBack } from '@/utils/goBack';
@@ -27,7 +27,7 @@ const say = strings.players;
 const { field } = strings;
 
 function SharedRecord({ id }: { id: string }) {
-  const { matches, historyLoaded } = useWhileFocused(useRecords);
+  const { matches, historyLoaded } = useRecordsWhileFocused();
   if (!historyLoaded) return <Loading />;
   const { against, together, lastFive } = recordWith(matches, id);
   return (

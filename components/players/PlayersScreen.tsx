@@ -14,8 +14,7 @@ import { strings } from '@/constants/strings';
 import { layout, space } from '@/constants/theme';
 import { byName, searchPlayers } from '@/domain/players';
 import { useTheme } from '@/hooks/useTheme';
-import { useWhileFocused } from '@/hooks/useWhileFocused';
-import { useRecords } from '@/store/recordsStore';
+import { useRecordsWhileFocused } from '@/hooks/useWhileFocused';
 import { playerLink } from '@/utils/links';
 
 const say = strings.players;
@@ -23,7 +22,7 @@ const FILTERS = ['active', 'archived'] as const;
 
 export function PlayersScreen() {
   const theme = useTheme();
-  const { players } = useWhileFocused(useRecords);
+  const { players } = useRecordsWhileFocused();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('active');
   const [typed, setTyped] = useState('');
   const listed = useMemo(

@@ -1,7 +1,6 @@
-import { router, useIsFocused, useSegments } from 'expo-router';
+import { router, useSegments } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
@@ -12,6 +11,7 @@ import { strings } from '@/constants/strings';
 import { layout, radius, shadows, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
+import { pages } from './pages';
 import { TabBar, TABS } from './TabBar';
 
 function FloatingButtons({ rail }: { rail: boolean }) {
@@ -48,12 +48,6 @@ function FloatingButtons({ rail }: { rail: boolean }) {
   );
 }
 
-/** In a browser the other tabs stay in the page, where the keyboard could reach them. */
-function TabPage({ children }: { children: ReactNode }) {
-  const hidden = !useIsFocused() && Platform.OS === 'web';
-  return <View style={[styles.fill, hidden && styles.hidden]}>{children}</View>;
-}
-
 export function TabsFrame() {
   const rail = useWindowDimensions().width >= layout.railFromWidth;
   const { page } = useTheme();
@@ -61,7 +55,7 @@ export function TabsFrame() {
     <View style={styles.fill}>
       <Tabs
         tabBar={(props) => <TabBar {...props} rail={rail} />}
-        screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+        screenLayout={pages.layout}
         screenOptions={{
           headerShown: false,
           tabBarPosition: rail ? 'left' : 'bottom',
@@ -79,7 +73,6 @@ export function TabsFrame() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { visibility: 'hidden' },
   floating: { position: 'absolute', pointerEvents: 'box-none' },
   round: { borderRadius: radius.pill, boxShadow: shadows.floating },
   live: { paddingHorizontal: space.lg },

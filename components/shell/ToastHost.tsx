@@ -1,22 +1,16 @@
 import { useEffect } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
+import { Motion } from '@/components/ui/Motion';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { strings } from '@/constants/strings';
 import { layout, radius, shadows, space } from '@/constants/theme';
-import { useMotion } from '@/hooks/useMotion';
 import { useTheme } from '@/hooks/useTheme';
 import { announce } from '@/services/announce';
 import { takeUndo, TOAST_MS, useToasts, type Toast } from '@/store/toastStore';
-
-function TimeBar({ color }: { color: string }) {
-  const elapsed = useMotion(null, { milliseconds: TOAST_MS, onMount: true, linear: true });
-  const scaleX = elapsed.interpolate({ inputRange: [0, 1], outputRange: [1, 0] });
-  return <Animated.View style={[styles.timeBar, { backgroundColor: color, transform: [{ scaleX }] }]} />;
-}
 
 function ToastPill({ toast }: { toast: Toast }) {
   const { solid, onSolid } = useTheme().hues[toast.tone === 'done' ? 'accent' : 'red'];
@@ -34,7 +28,12 @@ function ToastPill({ toast }: { toast: Toast }) {
               {strings.undo}
             </Text>
           </Touchable>
-          <TimeBar color={onSolid} />
+          <Motion
+            kind="drain"
+            trigger={toast.id}
+            milliseconds={TOAST_MS}
+            style={[styles.timeBar, { backgroundColor: onSolid }]}
+          />
         </>
       )}
     </View>

@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { MatchesChart, WinRateChart } from '@/components/charts/MonthCharts';
 import { Card } from '@/components/ui/Card';
 import { Figures } from '@/components/ui/Figures';
@@ -15,13 +13,7 @@ import { NotEnough } from './RateRows';
 const say = strings.stats;
 
 /** The cards that ignore the period selector. */
-export const LongRunCards = memo(function LongRunCards({
-  matches,
-  month,
-}: {
-  matches: readonly Match[];
-  month: string;
-}) {
+export function LongRunCards({ matches, month }: { matches: readonly Match[]; month: string }) {
   const months = lastTwelveMonths(matches, month);
   const { current, longestWin, longestLoss } = streaks(matches);
   return (
@@ -51,4 +43,4 @@ export const LongRunCards = memo(function LongRunCards({
       </Card>
     </>
   );
-});
+}

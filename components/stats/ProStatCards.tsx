@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
 
 import { ProCard } from '@/components/pro/ProCard';
 import { Button } from '@/components/ui/Button';
@@ -64,7 +63,7 @@ function Timing({ byWeekday, byTimeOfDay }: ProStats) {
 }
 
 /** `stats` is null while the cards are locked. */
-export const ProStatCards = memo(function ProStatCards({ stats }: { stats: ProStats | null }) {
+export function ProStatCards({ stats }: { stats: ProStats | null }) {
   return (
     <>
       <ProCard {...say.proCards.points} icon="shuttle">
@@ -91,4 +90,4 @@ export const ProStatCards = memo(function ProStatCards({ stats }: { stats: ProSt
       </ProCard>
     </>
   );
-});
+}

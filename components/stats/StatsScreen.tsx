@@ -15,6 +15,7 @@ import { PERIODS, type Period } from '@/domain/period';
 import { DISCIPLINES } from '@/domain/records';
 import type { PeriodStats } from '@/domain/stats/periodStats';
 import { winRate } from '@/domain/stats/tally';
+import { useFirstPaintDone } from '@/hooks/useFirstPaintDone';
 import { useStats } from '@/hooks/useStats';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -50,6 +51,7 @@ function Summary({ record, matches }: PeriodStats) {
 export function StatsScreen() {
   const [period, setPeriod] = useState<Period>('allTime');
   const { historyLoaded, matches, month, stats, pro } = useStats(period);
+  const firstPaintDone = useFirstPaintDone();
   return (
     <Screen
       isTab
@@ -83,11 +85,15 @@ export function StatsScreen() {
               ])}
             />
           </Card>
-          <LongRunCards matches={matches} month={month} />
-          <RankingCard name="partners" icon="players" ranking={stats.partners} />
-          <RankingCard name="nemeses" icon="versus" ranking={stats.nemeses} />
-          <RankingCard name="favourites" icon="trophy" ranking={stats.favourites} />
-          <ProStatCards stats={pro} />
+          {firstPaintDone && (
+            <>
+              <LongRunCards matches={matches} month={month} />
+              <RankingCard name="partners" icon="players" ranking={stats.partners} />
+              <RankingCard name="nemeses" icon="versus" ranking={stats.nemeses} />
+              <RankingCard name="favourites" icon="trophy" ranking={stats.favourites} />
+              <ProStatCards stats={pro} />
+            </>
+          )}
         </>
       ) : (
         <Loading />

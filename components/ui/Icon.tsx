@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -13,13 +12,13 @@ interface IconProps {
   color?: string;
 }
 
-export const Icon = memo(function Icon({ name, size = 20, color }: IconProps) {
+export function Icon({ name, size = 20, color }: IconProps) {
   const theme = useTheme();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={styles.icon}>
       <Path d={iconPaths[name]} fill={color ?? theme.secondary} />
     </Svg>
   );
-});
+}
 
 const styles = StyleSheet.create({ icon: { flexShrink: 0, pointerEvents: 'none' } });

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
-import { Animated, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { radius, space } from '@/constants/theme';
-import { useMotion } from '@/hooks/useMotion';
 import { useTheme } from '@/hooks/useTheme';
 import { announce } from '@/services/announce';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { Motion } from './Motion';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -29,14 +29,10 @@ interface NoticeProps {
 export function Notice({ message, kind = 'problem', action, attempt, testID }: NoticeProps) {
   const { hue, icon } = LOOKS[kind];
   const colours = useTheme().hues[hue];
-  const shake = useMotion(attempt, { milliseconds: 250, onMount: attempt !== undefined });
-  const translateX = shake.interpolate({ inputRange: [0, 0.25, 0.5, 0.75, 1], outputRange: [0, -6, 6, -3, 0] });
+
   useEffect(() => announce(message), [message, attempt]);
   return (
-    <Animated.View
-      testID={testID}
-      style={[styles.notice, { backgroundColor: colours.tint, transform: [{ translateX }] }]}
-    >
+    <Motion kind="shake" trigger={attempt} testID={testID} style={[styles.notice, { backgroundColor: colours.tint }]}>
       <Row style={styles.message}>
         <Icon name={icon} color={colours.text} />
         <Text variant="small" tone={hue} fill>
@@ -44,7 +40,7 @@ export function Notice({ message, kind = 'problem', action, attempt, testID }: N
         </Text>
       </Row>
       {action && <Button kind="plain" hue={hue} {...action} />}
-    </Animated.View>
+    </Motion>
   );
 }
 

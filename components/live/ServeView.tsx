@@ -1,0 +1,80 @@
+import { useEffect } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { strings } from '@/constants/strings';
+import { space } from '@/constants/theme';
+import { serveOf, stakeFor } from '@/domain/live/board';
+import type { LiveSession } from '@/domain/live/session';
+import { SIDES } from '@/domain/records';
+import type { SeatNames } from '@/hooks/useSeatNames';
+import { useSession, useSessionAfterScore } from '@/hooks/useSession';
+import { announce } from '@/services/announce';
+
+import { Court } from './Court';
+
+const say = strings.live;
+
+export function serveLine({ format, board }: LiveSession, names: SeatNames): string {
+  const { server, receiver, court } = serveOf(format, board);
+  return board.prompt?.kind === 'matchOver' ? '' : say.serveLine(names.seat(server), names.seat(receiver), court);
+}
+
+/** What a screen reader hears after each rally. */
+function umpiresCall(session: LiveSession, names: SeatNames): string {
+  const stake = SIDES.map((side) => stakeFor(session.format, session.board, side)).find(Boolean);
+  const score = say.scoreCall(names.team('us'), names.team('them'), session.board.game);
+  return [score, stake && say.stake[stake], serveLine(session, names)].filter(Boolean).join('. ');
+}
+
+function ServeLine({ names, maxLines }: { names: SeatNames; maxLines: number }) {
+  const line = useSession((session) => serveLine(session, names));
+  const call = useSession((session) => umpiresCall(session, names));
+  useEffect(() => announce(call ?? ''), [call]);
+  return (
+    <Text
+      variant="strong"
+      centred
+      numberOfLines={maxLines}
+      maxFontSizeMultiplier={1.2}
+      testID="serve-line"
+      style={styles.line}
+    >
+      {line}
+    </Text>
+  );
+}
+
+export function BoardCourt({ names }: { names: SeatNames }) {
+  const session = useSessionAfterScore();
+  if (!session) return null;
+  const { format, board } = session;
+  return (
+    <Court
+      serve={serveOf(format, board)}
+      positions={board.positions}
+      usOnLeft={board.usOnLeft}
+      doubles={format.doubles}
+      nameOf={names.seat}
+    />
+  );
+}
+
+interface ServeViewProps {
+  names: SeatNames;
+  maxLines: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The serve, in words and on the court. */
+export function ServeView({ names, maxLines, style }: ServeViewProps) {
+  return (
+    <Column gap="xs" style={style}>
+      <ServeLine names={names} maxLines={maxLines} />
+      <BoardCourt names={names} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ line: { flexShrink: 0, paddingVertical: space.xs } });

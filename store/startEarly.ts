@@ -1,6 +1,0 @@
-import { holdSplash } from '@/services/systemChrome';
-
-import { start } from './startupStore';
-
-holdSplash();
-void start();
