@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { BoardScreen } from '@/components/live/BoardScreen';
 import { SetupScreen } from '@/components/live/SetupScreen';
@@ -8,5 +9,8 @@ import { useLive } from '@/store/liveStore';
 export default function LiveRoute() {
   const { setup } = useLocalSearchParams<{ setup?: string }>();
   const inProgress = useLive((state) => state.session !== null);
-  return inProgress && !setup ? <BoardScreen /> : <SetupScreen rematchOf={setup} />;
+  // Once the match is saved or discarded this screen slides away, and must not turn into the setup.
+  const [onBoard, setOnBoard] = useState(false);
+  if (inProgress && !setup && !onBoard) setOnBoard(true);
+  return onBoard && !setup ? <BoardScreen /> : <SetupScreen rematchOf={setup} />;
 }

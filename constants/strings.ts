@@ -527,7 +527,7 @@ export const strings = {
       `That backup was made by a newer version of the app (format ${version}). Update the app to restore it.`,
     unknownVersion: 'That backup has a schemaVersion that this app does not know.',
     fieldMissing: (place: string) => `The backup lacks a field: ${place}.`,
-    fieldInvalid: (place: string) => `The backup has an invalid value at ${place}.`,
+    fieldInvalid: (place: string, value: string) => `The backup has an invalid value at ${place}: ${value}.`,
     idRepeated: (list: string, id: string) => `The backup repeats an id among its ${list}: ${id}.`,
     self: 'The backup must hold exactly one player who is you, and not archived.',
     rulesInvalid: (name: string) => `The backup’s rules “${name}” are not valid.`,

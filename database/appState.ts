@@ -1,14 +1,16 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
+import { readValue, run } from './sql';
+
 /** The form's remembered choices and the live match's checkpoint, each as JSON. */
 type StateKey = 'habits' | 'live';
 
 export async function readAppState(db: SQLiteDatabase): Promise<Partial<Record<StateKey, string>>> {
-  const rows = await db.getAllAsync<{ key: StateKey; value: string }>('SELECT key, value FROM app_state');
-  return Object.fromEntries(rows.map(({ key, value }) => [key, value]));
+  const state = await readValue<string>(db, 'SELECT json_group_object(key, value) FROM app_state');
+  return JSON.parse(state ?? '{}') as Partial<Record<StateKey, string>>;
 }
 
 export const putAppState = (db: SQLiteDatabase, key: StateKey, value: string | null) =>
   value === null
-    ? db.runAsync('DELETE FROM app_state WHERE key = ?', key)
-    : db.runAsync('INSERT OR REPLACE INTO app_state (key, value) VALUES (?, ?)', key, value);
+    ? run(db, 'DELETE FROM app_state WHERE key = ?', key)
+    : run(db, 'INSERT OR REPLACE INTO app_state (key, value) VALUES (?, ?)', key, value);

@@ -9,6 +9,7 @@ import { NewerDatabaseError } from './faults';
 import { MIGRATIONS } from './migrations';
 import { putPlayers } from './players';
 import { putRuleSets } from './ruleSets';
+import { readValue } from './sql';
 
 const DATABASE_NAME = 'records.db';
 
@@ -31,7 +32,7 @@ async function allOrNothing<Value>(db: SQLiteDatabase, job: Job<Value>): Promise
 async function open(): Promise<SQLiteDatabase> {
   const db = await openDatabaseAsync(DATABASE_NAME);
   await db.execAsync('PRAGMA foreign_keys = ON');
-  const version = (await db.getFirstAsync<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
+  const version = (await readValue<number>(db, 'PRAGMA user_version')) ?? 0;
   if (version > MIGRATIONS.length) throw new NewerDatabaseError();
   if (version === MIGRATIONS.length) return db;
   await allOrNothing(db, async () => {

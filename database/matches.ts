@@ -2,7 +2,7 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { Match } from '@/domain/records';
 
-import { asBoolean, insertRows, readItems } from './json';
+import { asBoolean, insertRows, readItems, readValue, run } from './sql';
 
 const GAME = `json_object(
   'id', id, 'ourScore', our_score, 'theirScore', their_score,
@@ -50,8 +50,8 @@ const MATCH_COLUMNS: Record<string, (match: Match) => unknown> = {
 };
 
 export async function addMatches(db: SQLiteDatabase, matches: readonly Match[]) {
-  const highest = await db.getFirstAsync<{ number: number | null }>('SELECT max(number) AS number FROM matches');
-  const first = (highest?.number ?? 0) + 1;
+  const highest = await readValue<number>(db, 'SELECT max(number) FROM matches');
+  const first = (highest ?? 0) + 1;
   const fields = Object.values(MATCH_COLUMNS);
   const rows = matches.map((match, index) => [first + index, ...fields.map((field) => field(match))]);
   await insertRows(db, 'matches', ['number', ...Object.keys(MATCH_COLUMNS)], rows);
@@ -75,16 +75,16 @@ export async function addMatches(db: SQLiteDatabase, matches: readonly Match[]) 
 
 /** Adds the match, or puts it in place of its earlier version. */
 export async function putMatch(db: SQLiteDatabase, match: Match) {
-  await db.runAsync('DELETE FROM matches WHERE id = ?', match.id);
+  await run(db, 'DELETE FROM matches WHERE id = ?', match.id);
   await addMatches(db, [match]);
 }
 
 /** Hides a match for its undo window, or with null brings it back. Says whether the match was there. */
 export async function markDeleted(db: SQLiteDatabase, id: string, deletedAt: string | null): Promise<boolean> {
-  return (await db.runAsync('UPDATE matches SET deleted_at = ? WHERE id = ?', deletedAt, id)).changes > 0;
+  return (await run(db, 'UPDATE matches SET deleted_at = ? WHERE id = ?', deletedAt, id)) > 0;
 }
 
 export const purgeMatch = (db: SQLiteDatabase, id: string) =>
-  db.runAsync('DELETE FROM matches WHERE id = ? AND deleted_at IS NOT NULL', id);
+  run(db, 'DELETE FROM matches WHERE id = ? AND deleted_at IS NOT NULL', id);
 
-export const purgeDeletedMatches = (db: SQLiteDatabase) => db.runAsync("DELETE FROM matches WHERE deleted_at > ''");
+export const purgeDeletedMatches = (db: SQLiteDatabase) => run(db, "DELETE FROM matches WHERE deleted_at > ''");

@@ -2,7 +2,7 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { Player } from '@/domain/records';
 
-import { asBoolean, insertRows, readItems } from './json';
+import { asBoolean, insertRows, readItems, readValue, run } from './sql';
 
 const COLUMNS = [
   'id',
@@ -52,7 +52,7 @@ export const putPlayers = (db: SQLiteDatabase, players: readonly Player[]) =>
 /** Matches in their undo window count. */
 export async function hasMatches(db: SQLiteDatabase, id: string): Promise<boolean> {
   const query = 'SELECT 1 FROM matches WHERE ? IN (partner_id, opponent1_id, opponent2_id) LIMIT 1';
-  return (await db.getFirstAsync(query, id)) !== null;
+  return (await readValue(db, query, id)) !== null;
 }
 
-export const erasePlayer = (db: SQLiteDatabase, id: string) => db.runAsync('DELETE FROM players WHERE id = ?', id);
+export const erasePlayer = (db: SQLiteDatabase, id: string) => run(db, 'DELETE FROM players WHERE id = ?', id);

@@ -2,7 +2,7 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { RuleSet } from '@/domain/records';
 
-import { asBoolean, insertRows, readItems } from './json';
+import { asBoolean, insertRows, readItems } from './sql';
 
 export const readRuleSets = (db: SQLiteDatabase) =>
   readItems<RuleSet>(

@@ -73,6 +73,10 @@ function keyOf(player: Player): string {
   return key;
 }
 
+/** From A to Z, whatever the case or accents. Not `byName`, which is slow on a phone for thousands. */
+export const alphabetical = (players: readonly Player[]) =>
+  [...players].sort((a, b) => Number(keyOf(a) > keyOf(b)) - Number(keyOf(a) < keyOf(b)));
+
 export const isNamed = (player: Player, typed: string) => keyOf(player) === searchKey(typed);
 
 /** The whole name first, then names with a word that starts so, then the rest; each in the order given. */

@@ -2,7 +2,6 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { strings } from '@/constants/strings';
 import { blankDraft, draftOf, nextDraft, rematchLineup, withChanges, type Draft } from '@/domain/entry/draft';
 import { draftOfSession, type Ending } from '@/domain/live/session';
 import { referenced, type Match } from '@/domain/records';
@@ -13,7 +12,7 @@ import { useRecords } from '@/store/recordsStore';
 import { goBack } from '@/utils/goBack';
 import { matchLink } from '@/utils/links';
 
-import { useLeaveGuard } from './useLeaveGuard';
+import { useDiscardGuard } from './useLeaveGuard';
 import { useSingleFlight } from './useSingleFlight';
 
 /** How the form starts. `edit`, `next` and `rematch` start from `match`; `live` from the board. */
@@ -41,7 +40,7 @@ export function useEntryForm(params: EntryParams, source: Match | undefined) {
   // On a new match, these three are a tap each and no loss worth a question.
   const { discipline, rulesId, matchType } = original ? draft : opening;
   const filled = JSON.stringify({ ...draft, discipline, rulesId, matchType }) !== JSON.stringify(opening);
-  const waiveGuard = useLeaveGuard(filled, strings.askDiscard);
+  const waiveGuard = useDiscardGuard(filled);
 
   const save = useSingleFlight(async () => {
     if (saved) return;

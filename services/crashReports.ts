@@ -1,4 +1,5 @@
 import { captureException, init, type ErrorEvent, type Exception } from '@sentry/react-native';
+import Constants from 'expo-constants';
 
 const ERROR_TYPES = ['Error', 'TypeError', 'RangeError', 'ReferenceError', 'SyntaxError'];
 const BUNDLE = /^app:\/\/\/(index\.android\.bundle|main\.jsbundle|InternalBytecode\.js)$/;
@@ -18,7 +19,7 @@ const placeOf = ({ type, stacktrace, mechanism }: Exception): Exception => ({
 /** Builds the report from a list of what may leave the device: the kind of error, where it was, and the release. */
 function withoutUserData(event: ErrorEvent): ErrorEvent | null {
   const { event_id, timestamp, level, platform, release, dist, environment, sdk, debug_meta, exception } = event;
-  if (!exception?.values?.length) return null;
+  if (!exception?.values?.length || (level !== 'error' && level !== 'fatal')) return null;
   const values = exception.values.map(placeOf);
   return {
     type: undefined,
@@ -42,6 +43,7 @@ export function startCrashReports(dsn: string | undefined) {
   if (!dsn) return;
   init({
     dsn,
+    release: `${Constants.expoConfig?.slug}@${Constants.expoConfig?.version}`,
     // The native SDKs send their own reports past `beforeSend`, and keep unsent ones on disk.
     enableNative: false,
     enableNativeNagger: false,

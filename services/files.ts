@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { PickedFile } from '@/domain/backup/readBackup';
 
@@ -16,6 +17,7 @@ export function writeFile(name: string, kind: 'json' | 'csv', text: string): Out
 
 /** Any type is offered, because backups get renamed on their way between devices. */
 export async function pickFile(): Promise<PickedFile | null> {
-  const asset = (await getDocumentAsync()).assets?.[0];
+  // Android reads the file where it lies, so a huge one is refused without being copied first.
+  const asset = (await getDocumentAsync({ copyToCacheDirectory: Platform.OS === 'ios' })).assets?.[0];
   return asset ? new File(asset.uri) : null;
 }

@@ -6,6 +6,7 @@ import notifee, {
   RepeatFrequency,
   TriggerType,
   type Event,
+  type NotificationSettings,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
@@ -32,6 +33,9 @@ function onEvent({ type, detail }: Event) {
 notifee.onForegroundEvent(onEvent);
 notifee.onBackgroundEvent(async (event) => onEvent(event));
 
+const isAuthorised = ({ authorizationStatus }: NotificationSettings) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+
 export const notifeeReminders: Reminders = {
   async schedule(timeHHmm) {
     const channelId = await notifee.createChannel({ id: ID, name: strings.reminder.channel });
@@ -57,8 +61,10 @@ export const notifeeReminders: Reminders = {
   cancel: () => notifee.cancelTriggerNotification(ID),
 
   async permission() {
-    const { authorizationStatus } = await notifee.requestPermission();
-    return authorizationStatus >= AuthorizationStatus.AUTHORIZED ? 'granted' : 'denied';
+    // A request can take the app out of the foreground, and each return checks the permission again.
+    const granted =
+      isAuthorised(await notifee.getNotificationSettings()) || isAuthorised(await notifee.requestPermission());
+    return granted ? 'granted' : 'denied';
   },
 
   onOpened(callback) {

@@ -72,12 +72,13 @@ function Board({
   const names = useSeatNames(setup);
   const checkpointProblem = useLive((state) => state.checkpointProblem);
   const [dialog, setDialog] = useState<'adjust' | 'end' | null>(null);
-  const waiveGuard = useLeaveGuard(true, say.askLeave);
+  const guard = useLeaveGuard(true, say.askLeave);
 
   async function discard() {
     if (!(await ask(say.askDiscard))) return;
-    waiveGuard();
-    if (await discardLiveMatch()) goBack();
+    if (!(await discardLiveMatch())) return;
+    guard.waive();
+    goBack();
   }
 
   function endEarly(ending: Ending) {

@@ -12,7 +12,7 @@ import { Segmented } from '@/components/ui/Segmented';
 import { Column } from '@/components/ui/Stack';
 import { strings } from '@/constants/strings';
 import { layout, space } from '@/constants/theme';
-import { byName, searchPlayers } from '@/domain/players';
+import { alphabetical, searchPlayers } from '@/domain/players';
 import { useTheme } from '@/hooks/useTheme';
 import { useRecordsWhileFocused } from '@/hooks/useWhileFocused';
 import { playerLink } from '@/utils/links';
@@ -27,9 +27,9 @@ export function PlayersScreen() {
   const [typed, setTyped] = useState('');
   const listed = useMemo(
     () =>
-      [...players.values()]
-        .filter((player) => !player.isSelf && player.archived === (filter === 'archived'))
-        .sort(byName),
+      alphabetical(
+        [...players.values()].filter((player) => !player.isSelf && player.archived === (filter === 'archived')),
+      ),
     [players, filter],
   );
   return (

@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { strings } from '@/constants/strings';
 import { checkProfile, isTooLong, profileDraftOf, type ProfileDraft } from '@/domain/players';
 import { GRADES, HANDS, TEXT_LIMITS } from '@/domain/records';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useDiscardGuard } from '@/hooks/useLeaveGuard';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { saveProfile } from '@/store/playerActions';
 import { useRecords } from '@/store/recordsStore';
@@ -24,7 +24,7 @@ export function ProfileScreen({ id }: { id: string | undefined }) {
   const [draft, setDraft] = useState(opening);
   const [problem, setProblem] = useState<string | null>(null);
   const [saved, setSaved] = useState(false);
-  const waiveGuard = useLeaveGuard(JSON.stringify(draft) !== JSON.stringify(opening), strings.askDiscard);
+  const waiveGuard = useDiscardGuard(JSON.stringify(draft) !== JSON.stringify(opening));
 
   function change(changes: Partial<ProfileDraft>) {
     setDraft((latest) => ({ ...latest, ...changes }));

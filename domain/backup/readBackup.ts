@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { strings } from '@/constants/strings';
 import { fail, succeed, type Outcome } from '@/utils/outcome';
+import { clipped } from '@/utils/text';
 
 import type { Records } from '../records';
 import type { Settings } from '../settings';
@@ -46,7 +47,11 @@ export function readBackup(text: string): Outcome<Backup, string> {
   if (!file.success) {
     const [issue] = file.issues;
     const place = (issue.path ?? []).map(({ key }) => (typeof key === 'number' ? `#${key + 1}` : key)).join(' ');
-    return fail(issue.input === undefined ? say.fieldMissing(place) : say.fieldInvalid(place));
+    return fail(
+      issue.input === undefined
+        ? say.fieldMissing(place)
+        : say.fieldInvalid(place, clipped(issue.received.slice(0, 80), 40)),
+    );
   }
   const records = linkRecords(file.output);
   if (!records.ok) return records;

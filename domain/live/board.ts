@@ -45,7 +45,7 @@ export type BoardEvent =
 
 export const BREAK_SECONDS = { interval: 60, gameOver: 120 } as const;
 
-export const letterOf = (side: Side) => (side === 'us' ? 'U' : 'T');
+const letterOf = (side: Side) => (side === 'us' ? 'U' : 'T');
 
 export function openingBoard(choice: ServeChoice, usOnLeft: boolean, earlierGames: readonly LiveGame[] = []): Board {
   const game = { ourScore: 0, theirScore: 0, rallies: { winners: '', servers: '' } };

@@ -1,0 +1,21 @@
+const { defineConfig } = require('@playwright/test');
+
+const { launchOptions } = require('./scripts/browser');
+
+const PORT = 4173;
+
+module.exports = defineConfig({
+  testDir: 'tests/browser',
+  fullyParallel: true,
+  forbidOnly: !!process.env.CI,
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 20_000,
+    launchOptions: launchOptions(),
+  },
+  webServer: { command: `npx sirv dist --single --dev --quiet --host 127.0.0.1 --port ${PORT}`, port: PORT },
+});

@@ -1,0 +1,86 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { expect, test } from './test';
+import { tour } from './tour';
+
+/** Controls under 44 px, and controls or text that reach past the side of the screen or of their own box. */
+function layoutFaults() {
+  const inReach = (node) =>
+    node.checkVisibility({ visibilityProperty: true }) && !node.closest('[inert], [aria-hidden="true"]');
+  const name = (node) => node.dataset.testid ?? node.ariaLabel ?? node.textContent;
+  const controls = [
+    ...document.querySelectorAll('button, a, input, textarea, [role=radio], [role=tab], [role=link], [role=switch]'),
+  ].filter(inReach);
+  const texts = [...document.querySelectorAll('[dir=auto]')].filter(inReach);
+  const isCut = (node) => node.scrollWidth > node.clientWidth + 1 && getComputedStyle(node).textOverflow !== 'ellipsis';
+  return [
+    ...controls
+      .filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < 44)
+      .map((node) => `small: ${name(node)}`),
+    ...[...controls, ...texts]
+      .filter((node) => node.getBoundingClientRect().right > innerWidth + 1)
+      .map((node) => `off screen: ${name(node)}`),
+    ...texts.filter(isCut).map((node) => `cut: ${name(node)}`),
+  ];
+}
+
+async function faultsOn(page, screen) {
+  // Sheets slide in.
+  await page.waitForTimeout(350);
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const axe = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 160)}`));
+  return [...axe, ...(await page.evaluate(layoutFaults))].map((fault) => `${screen}: ${fault}`);
+}
+
+const LOOKS = [
+  { colorScheme: 'light', viewport: { width: 320, height: 568 } },
+  { colorScheme: 'dark', viewport: { width: 390, height: 844 } },
+  { colorScheme: 'light', viewport: { width: 844, height: 390 }, contextOptions: { reducedMotion: 'reduce' } },
+];
+
+for (const look of LOOKS) {
+  test.describe(`${look.colorScheme}, ${look.viewport.width} × ${look.viewport.height}`, () => {
+    test.use(look);
+
+    test('no screen has an axe violation, a small target or anything cut off', async ({ page, player }) => {
+      test.slow();
+      const faults = [];
+      await tour(player, async (screen) => faults.push(...(await faultsOn(page, screen))));
+      expect(faults).toEqual([]);
+    });
+  });
+}
+
+test('every accent passes axe in both themes', async ({ page, player }) => {
+  test.slow();
+  await player.open();
+  await player.logSingles('Bo');
+  await player.tap('tab-settings', 'buy-pro', 'confirm');
+  const faults = [];
+  for (const look of ['light', 'dark'].flatMap((theme) =>
+    ['blue', 'violet', 'rose'].map((accent) => [`theme-${theme}`, `accent-${accent}`]),
+  )) {
+    await player.tap('tab-settings', ...look);
+    for (const step of ['tab-home', 'tab-stats', 'log-match']) {
+      await player.tap(step);
+      faults.push(...(await faultsOn(page, `${look} ${step}`)));
+    }
+    await player.tap('back');
+  }
+  expect(faults).toEqual([]);
+});
+
+test('a point pops, unless the user asks for reduced motion', async ({ page, player }) => {
+  await player.open();
+  await player.startLive(['Bo']);
+  const motions = () =>
+    player.get('half-left').evaluate(async (half) => {
+      await Promise.all(document.getAnimations().map((animation) => animation.finished));
+      half.click();
+      await new Promise(requestAnimationFrame);
+      return document.getAnimations().length;
+    });
+  expect(await motions()).toBe(1);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  expect(await motions()).toBe(0);
+});

@@ -1,0 +1,138 @@
+import { writeFileSync } from 'node:fs';
+
+import { chromium, expect, test } from '@playwright/test';
+
+import { playerOn } from './player';
+import { launchOptions } from '../../scripts/browser';
+import { inventCareer, seededRandom } from '../support/career';
+import { recordsIn } from '../support/records';
+
+const KILLS = Number(process.env.KILLS ?? 8);
+const SEED = Number(process.env.SEED ?? 2027);
+
+const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+const without = (records, id) => ({
+  ...records,
+  matches: records.matches.filter((match) => match.id !== id),
+  games: records.games.filter((game) => game.matchId !== id),
+});
+
+// Each action readies its last tap, and names the text that confirms it, about how long it takes,
+// and the only state, apart from the earlier one, that a restart may find.
+const ACTIONS = {
+  async saving({ tap }, before) {
+    await tap('log-match', 'discipline-MD', 'rules-21x3', 'recent-player', 'recent-player', 'recent-player');
+    await tap('game-1-us', 'score-chip-3', 'game-2-us', 'score-chip-4');
+    const isDone = ({ records }) => {
+      const added = records.matches.find(({ id }) => !before.records.matches.some((match) => match.id === id));
+      const scores = records.games.filter((game) => game.matchId === added?.id).map((game) => game.theirScore);
+      return same(scores.sort(), [3, 4]) && same(without(records, added.id).matches, before.records.matches);
+    };
+    return { last: 'save-match', confirmation: 'Live rematch', milliseconds: 70, isDone };
+  },
+
+  async scoring({ get, tap, page }, before) {
+    if (before.points === null)
+      await tap('live-scoreboard', 'discipline-MS', 'rules-25x1', 'recent-player', 'start-live');
+    else await tap('resume-live');
+    if (await get('prompt').count()) await tap('prompt-continue');
+    // A point is shown before it is stored. One that has stood for half a second counts as confirmed.
+    await page.waitForTimeout(500);
+    before.points ??= 0;
+    before.records = null;
+    return {
+      last: before.points % 2 ? 'score-us' : 'score-them',
+      milliseconds: 30,
+      isDone: ({ points }) => points === before.points + 1,
+    };
+  },
+
+  async deleting({ tap, page }, before) {
+    await tap('recent-match');
+    await page.waitForURL(/match/);
+    const id = page.url().split('/').pop();
+    return {
+      last: 'delete-match',
+      confirmation: 'Match deleted',
+      milliseconds: 40,
+      isDone: ({ records }) => same(records, without(before.records, id)),
+    };
+  },
+
+  async restoring(player, _, seed, file) {
+    const backup = inventCareer({ matches: 4000, players: 30, seed });
+    writeFileSync(file, JSON.stringify(backup));
+    await player.tap('tab-settings');
+    await player.pickFile('restore-backup', file);
+    return {
+      last: 'confirm',
+      confirmation: 'Backup restored',
+      milliseconds: 600,
+      isDone: ({ records, points }) => points === null && same(records, recordsIn(backup)),
+    };
+  },
+};
+
+async function restart(context) {
+  const player = playerOn(await context.newPage());
+  await player.open();
+  const resume = player.get('resume-live');
+  const score = (await resume.count()) ? (await resume.textContent()).match(/(\d+)–(\d+)/) : null;
+  const state = {
+    points: score && Number(score[1]) + Number(score[2]),
+    records: recordsIn(await player.exportBackup()),
+  };
+  await player.tap('tab-home');
+  return { player, state };
+}
+
+/** Kills the page's process, with SQLite's worker in it, this long after the tap. Says whether the write had been confirmed. */
+async function tapAndKill(context, { page, get }, { last, confirmation }, delay) {
+  let confirmed = false;
+  page.on('console', (message) => (confirmed ||= message.text() === 'confirmed'));
+  await page.evaluate((text) => {
+    const report = () => text && document.body.textContent.includes(text) && console.log('confirmed');
+    new MutationObserver(report).observe(document.body, { subtree: true, childList: true });
+  }, confirmation);
+  const devtools = await context.newCDPSession(page);
+  await get(last).first().hover();
+  await page.mouse.down();
+  const crashed = page.waitForEvent('crash');
+  page.mouse.up().catch(() => {});
+  await new Promise((resolve) => setTimeout(resolve, delay));
+  devtools.send('Page.crash').catch(() => {});
+  await crashed;
+  await page.close();
+  return confirmed;
+}
+
+test(`killed at ${KILLS} random moments, every confirmed write survives and nothing is half written`, async ({
+  baseURL,
+}, testInfo) => {
+  test.setTimeout(60_000 + KILLS * 30_000);
+  const random = seededRandom(SEED);
+  const context = await chromium.launchPersistentContext(testInfo.outputPath('profile'), {
+    ...launchOptions(),
+    baseURL,
+  });
+  const first = playerOn(await context.newPage());
+  await first.open();
+  await first.restore(inventCareer({ matches: 200, players: 12 }));
+  await first.page.close();
+
+  const outcomes = {};
+  let { player, state } = await restart(context);
+  for (let kill = 0; kill < KILLS; kill += 1) {
+    const name = Object.keys(ACTIONS)[kill % 4];
+    const before = state;
+    const action = await ACTIONS[name](player, before, SEED + kill, testInfo.outputPath('backup.json'));
+    const confirmed = await tapAndKill(context, player, action, random() * action.milliseconds);
+    ({ player, state } = await restart(context));
+    const untouched = state.points === before.points && same(state.records, before.records ?? state.records);
+    expect(action.isDone(state) || (untouched && !confirmed), `kill ${kill + 1}, ${name}`).toBe(true);
+    const outcome = `${name} ${untouched ? 'not done' : 'done'}`;
+    outcomes[outcome] = (outcomes[outcome] ?? 0) + 1;
+  }
+  console.log(outcomes);
+  await context.close();
+});

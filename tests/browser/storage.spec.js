@@ -1,0 +1,82 @@
+import { cpSync } from 'node:fs';
+
+import { test as plainTest } from '@playwright/test';
+
+import { playerOn } from './player';
+import { expect, test } from './test';
+import { inventCareer } from '../support/career';
+import { recordsIn } from '../support/records';
+import { serve } from '../support/serve';
+
+test('a second tab waits, harms nothing, and carries on when the first closes', async ({ context, player }) => {
+  await player.open();
+  const second = playerOn(await context.newPage());
+  await second.open('/', 'fault');
+  await expect(second.get('fault')).toContainText('Open in another tab');
+  await player.logSingles('Bo');
+  await player.page.close();
+  await expect(second.get('recent-match')).toContainText('vs Bo');
+});
+
+test('the browser is asked to keep the storage', async ({ page, player }) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => (window.askedToKeep = true)));
+  await player.open();
+  expect(await page.evaluate(() => window.askedToKeep)).toBe(true);
+});
+
+test('when the browser’s storage is full, a restore says so and the records stay whole', async ({
+  baseURL,
+  context,
+  page,
+  player,
+}) => {
+  await player.open();
+  await player.logSingles('Bo');
+  const before = recordsIn(await player.exportBackup());
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
+  await player.pickFile('restore-backup', Buffer.from(JSON.stringify(inventCareer({ matches: 12_000, players: 50 }))));
+  await player.tap('confirm');
+  await expect(player.get('restore-error')).toContainText(/Not saved.*space/);
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+  await player.open();
+  expect(recordsIn(await player.exportBackup())).toEqual(before);
+});
+
+test('a damaged database is reported, not replaced', async ({ page, player }) => {
+  await player.open();
+  await player.logSingles('Bo');
+  await page.goto('/fonts/LICENSE.txt');
+  // SQLite's file is the largest of the pool, after a 4 kB header.
+  const largest = (damage) =>
+    page.evaluate(async (overwrite) => {
+      const files = [];
+      for await (const folder of (await navigator.storage.getDirectory()).values()) {
+        for await (const handle of folder.values()) files.push({ handle, size: (await handle.getFile()).size });
+      }
+      const [{ handle }] = files.sort((a, b) => b.size - a.size);
+      if (overwrite) {
+        const stream = await handle.createWritable({ keepExistingData: true });
+        await stream.write({ type: 'write', position: 4096, data: 'x'.repeat(200) });
+        await stream.close();
+      }
+      return (await handle.getFile()).text();
+    }, damage);
+  let damaged;
+  await expect(async () => (damaged = await largest(true))).toPass();
+  await player.open('/', 'fault');
+  await expect(player.get('fault')).toContainText('damaged');
+  await page.goto('/fonts/LICENSE.txt');
+  expect(await largest(false)).toBe(damaged);
+});
+
+plainTest('dist, copied elsewhere, logs a match from a plain static server', async ({ page }, { outputDir }) => {
+  cpSync('dist', outputDir, { recursive: true });
+  const server = await serve(outputDir);
+  const player = playerOn(page);
+  await player.open(server.url);
+  await player.logSingles('Bo');
+  await player.open(server.url);
+  await expect(player.get('recent-match')).toContainText('21–15');
+  server.close();
+});

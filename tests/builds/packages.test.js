@@ -1,0 +1,33 @@
+import { existsSync } from 'node:fs';
+
+import pinned from 'expo/bundledNativeModules.json';
+import { satisfies } from 'semver';
+
+import lockfile from '../../package-lock.json';
+import manifest from '../../package.json';
+
+const installed = Object.entries(lockfile.packages).map(([folder, { version }]) => ({
+  folder,
+  version,
+  name: folder.split('node_modules/').pop(),
+}));
+
+test('every package that the SDK pins is at its version', () => {
+  const checked = installed.filter(({ name }) => name in pinned);
+  expect(checked.length).toBeGreaterThan(30);
+  expect(checked.filter(({ name, version }) => !satisfies(version, pinned[name]))).toEqual([]);
+});
+
+test('there is one copy of React and of each native package', () => {
+  const isNative = ({ folder, name }) =>
+    name === 'react' || (folder !== '' && ['android', 'ios'].some((code) => existsSync(`${folder}/${code}`)));
+  const names = installed.filter(isNative).map(({ name }) => name);
+  expect(names).toContain('expo-sqlite');
+  expect(names.filter((name, index) => names.indexOf(name) !== index)).toEqual([]);
+});
+
+test('the native peers that a wildcard could pull from another SDK are declared', () => {
+  expect(Object.keys(manifest.dependencies)).toEqual(
+    expect.arrayContaining(['expo-asset', 'expo-constants', 'expo-font', 'expo-linking', 'react-native-worklets']),
+  );
+});

@@ -1,0 +1,110 @@
+import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
+
+import { inventCareer } from '../support/career';
+import { recordsIn } from '../support/records';
+import { device, fillDisk, kill, launch, query } from './support/app';
+
+const FROZEN_BACKUP = readFileSync('tests/fixtures/v1.backup.json', 'utf8');
+const installFrozenDatabase = () => copyFileSync('tests/fixtures/v1.db', device.databaseFile);
+
+async function expectRefusal(message) {
+  const before = readFileSync(device.databaseFile);
+  const app = await launch();
+  expect([app.text('fault'), app.has('retry')]).toEqual([expect.stringContaining(message), true]);
+  kill();
+  expect(readFileSync(device.databaseFile).equals(before)).toBe(true);
+}
+
+test('the version 1 database opens whole, with its live match and remembered choices', async () => {
+  installFrozenDatabase();
+  const app = await launch();
+  expect(recordsIn(await app.exportBackup())).toEqual(recordsIn(JSON.parse(FROZEN_BACKUP)));
+  await app.tap('tab-home', 'resume-live');
+  expect([app.score(), app.text('serve-line')]).toEqual(['2–1', 'Me serves to Ana from the right court']);
+  await app.tap('back', 'confirm', 'log-match');
+  expect(app.checked('discipline-WS')).toBe(true);
+});
+
+test('the version 1 backup restores whole', async () => {
+  await (await launch()).restore(FROZEN_BACKUP);
+  expect(recordsIn(await (await launch()).exportBackup())).toEqual(recordsIn(JSON.parse(FROZEN_BACKUP)));
+});
+
+test('the version 1 settings are read', async () => {
+  device.preferences = new Map(
+    Object.entries({
+      theme: 'dark',
+      accent: 'rose',
+      reminderOn: 'true',
+      reminderTime: '07:15',
+      isPro: 'true',
+      adTrialUntil: '',
+    }),
+  );
+  const app = await launch('/settings');
+  expect(['theme-dark', 'accent-rose', 'reminder-switch'].map(app.checked)).toEqual([true, true, true]);
+  expect(app.has('toast')).toBe(false);
+});
+
+test('a file that is no database is reported and left as it is', async () => {
+  writeFileSync(device.databaseFile, 'not a database '.repeat(500));
+  await expectRefusal('The database is damaged');
+});
+
+test('a database with damaged pages is reported and left as it is', async () => {
+  writeFileSync(device.databaseFile, readFileSync('tests/fixtures/v1.db').fill(0xff, 4096));
+  await expectRefusal('The database is damaged');
+});
+
+test('a database from a newer version is reported and left as it is', async () => {
+  installFrozenDatabase();
+  query('PRAGMA user_version = 99');
+  await expectRefusal('newer version');
+});
+
+test('on a full disk the records can still be read and exported', async () => {
+  installFrozenDatabase();
+  fillDisk();
+  const app = await launch();
+  expect(recordsIn(await app.exportBackup())).toEqual(recordsIn(JSON.parse(FROZEN_BACKUP)));
+});
+
+test('when SQLite itself runs out of pages, a restore says so and changes nothing', async () => {
+  installFrozenDatabase();
+  const app = await launch();
+  device.openDatabases[0].pragma('max_page_count = 30');
+  await app.restore(inventCareer({ matches: 500, players: 10 }));
+  expect(app.text('restore-error')).toContain('storage is full');
+  expect(recordsIn(await (await launch()).exportBackup())).toEqual(recordsIn(JSON.parse(FROZEN_BACKUP)));
+});
+
+test('a damaged setting is reported, costs only itself and is not overwritten', async () => {
+  device.preferences = new Map(Object.entries({ theme: 'dark', reminderTime: '{"', adTrialUntil: 'soon' }));
+  const app = await launch('/settings');
+  expect([app.text('toast'), app.checked('theme-dark')]).toEqual([
+    expect.stringContaining('settings could not be read'),
+    true,
+  ]);
+  expect(device.preferences.get('reminderTime')).toBe('{"');
+});
+
+test('a damaged checkpoint is reported, and the saved matches open', async () => {
+  installFrozenDatabase();
+  query("UPDATE app_state SET value = '{' WHERE key = 'live'");
+  const app = await launch();
+  expect([app.text('toast'), app.all('recent-match').length]).toEqual([
+    expect.stringContaining('could not be read back'),
+    3,
+  ]);
+});
+
+test('a screen that throws gives way to an error screen, whose retry brings the app back', async () => {
+  const app = await launch();
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { useRecords } = require('@/store/recordsStore');
+  await app.act(() => useRecords.setState({ matches: null }));
+  expect(app.text('fault')).toContain('Something went wrong');
+  await app.act(() => useRecords.setState({ matches: [] }));
+  await app.tap('retry');
+  expect(app.has('home')).toBe(true);
+});

@@ -1,0 +1,98 @@
+import { inventCareer } from '../support/career';
+import { device, fillDisk, launch, query } from './support/app';
+
+async function withMatches(matches) {
+  const app = await launch();
+  await app.restore(inventCareer({ matches, players: 4, days: 5 }));
+  await app.tap('tab-history');
+  return app;
+}
+
+const deleteByScreenReader = (app) =>
+  app.act(() =>
+    app.library.fireEvent(app.get('match-row'), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } }),
+  );
+
+test('acceptance 7: a match swiped away returns with Undo, and the stats are unchanged', async () => {
+  const app = await withMatches(3);
+  const rows = app.texts('match-row');
+  await app.tap('tab-stats');
+  const rate = app.text('win-rate');
+  await app.tap('tab-history');
+  const { fireGestureHandler, getByGestureTestId } = require('react-native-gesture-handler/jest-utils');
+  const [{ id }] = query('SELECT id FROM matches ORDER BY played_ms DESC');
+  await app.act(() =>
+    fireGestureHandler(getByGestureTestId(`swipe-${id}`), [{ translationX: -20 }, { translationX: -160 }]),
+  );
+  expect(app.texts('match-row').sort()).toEqual(rows.slice(1).sort());
+  await app.tap('toast-undo');
+  expect(app.texts('match-row').sort()).toEqual(rows.sort());
+  await app.tap('tab-stats');
+  expect(app.text('win-rate')).toBe(rate);
+});
+
+test('each delete has its own five seconds, and one still waiting is purged at the next start', async () => {
+  const app = await withMatches(3);
+  await deleteByScreenReader(app);
+  await app.wait(3000);
+  await deleteByScreenReader(app);
+  expect(app.all('toast-undo')).toHaveLength(2);
+  await app.wait(2100);
+  expect([app.all('toast-undo').length, query('SELECT id FROM matches').length]).toEqual([1, 2]);
+  await launch();
+  expect(query('SELECT id FROM matches')).toHaveLength(1);
+  expect(query('SELECT DISTINCT match_number FROM games')).toHaveLength(1);
+});
+
+test('an Undo that cannot be written is offered again', async () => {
+  const app = await withMatches(1);
+  await deleteByScreenReader(app);
+  const freeDisk = fillDisk();
+  await app.tap('toast-undo');
+  expect(app.text('toast')).toContain('storage is full');
+  freeDisk();
+  await app.tap('toast-undo');
+  expect(app.all('match-row')).toHaveLength(1);
+});
+
+test('acceptance 8: deleting a player who has a match archives them, out of the picker', async () => {
+  const app = await launch();
+  await app.logSingles('Bo');
+  await app.tap('tab-players', 'player-row', 'delete-player', 'confirm', 'back', 'tab-home');
+  expect(app.text('recent-match')).toContain('vs Bo');
+  await app.tap('log-match', 'slot-opponent-1');
+  expect([app.has('picker-row'), app.has('recent-player')]).toEqual([false, false]);
+  await app.tap('sheet-close', 'back', 'tab-players', 'players-archived', 'player-row', 'unarchive-player');
+  expect(query("SELECT archived FROM players WHERE name = 'Bo'")).toEqual([{ archived: 0 }]);
+});
+
+test('a player without matches is deleted, unless they are on the live board', async () => {
+  const app = await launch();
+  await app.startLive('Bo');
+  await app.tap('back', 'confirm', 'tab-players', 'player-row', 'delete-player');
+  expect(app.text('confirm')).toBe('Archive');
+  await app.tap('cancel', 'back', 'tab-home', 'resume-live', 'end-match', 'end-discard', 'confirm');
+  await app.tap('tab-players', 'player-row', 'delete-player', 'confirm');
+  expect(query('SELECT name FROM players')).toEqual([{ name: 'Me' }]);
+});
+
+test('acceptance 12: a free user’s card carries the watermark, and after the purchase it does not', async () => {
+  const app = await launch();
+  await app.fillSingles('Bo');
+  await app.tap('more-details');
+  await app.type('notes', 'Private note');
+  await app.tap('save-match', 'share-match', 'share-image', 'remove-watermark', 'confirm', 'save-image');
+  expect(device.shared).toEqual([expect.stringMatching(/Bo.*Made with Badminton Match Tracker/s)]);
+  expect(device.photos).toEqual([expect.stringContaining('Bo')]);
+  expect(device.photos[0]).not.toMatch(/Made with|Private/);
+});
+
+test('a refused photo permission is explained', async () => {
+  device.photosAllowed = false;
+  const app = await launch();
+  // Android 10 is the last that asks.
+  if (app.native.Platform.OS === 'android') jest.spyOn(app.native.Platform, 'Version', 'get').mockReturnValue(29);
+  await app.fillSingles('Bo');
+  await app.tap('save-match', 'share-match', 'save-image');
+  expect([app.text('share-error'), device.photos]).toEqual([expect.stringContaining('may not add to your photos'), []]);
+});
