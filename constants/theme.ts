@@ -53,6 +53,8 @@ const lightSurfaces = {
   inset: palette.slate100,
   thumb: palette.white,
   border: palette.slate200,
+  /** Around a field, which must be easier to find than a card's edge. */
+  outline: palette.slate400,
   text: palette.slate800,
   secondary: palette.slate500,
   scrim: 'rgba(15, 23, 42, 0.45)',
@@ -64,6 +66,7 @@ const darkSurfaces: typeof lightSurfaces = {
   inset: palette.slate700,
   thumb: palette.slate900,
   border: palette.slate700,
+  outline: palette.slate500,
   text: palette.slate50,
   secondary: palette.slate400,
   scrim: 'rgba(2, 6, 23, 0.65)',

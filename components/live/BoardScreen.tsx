@@ -86,7 +86,7 @@ function Board({
     openForm(ending);
   }
 
-  const half = { format, names, low: height < 600, onPoint: scorePoint };
+  const half = { format, names, low: height < 500, onPoint: scorePoint };
   const controls = <BoardControls canUndo={canUndo} onOpen={setDialog} />;
 
   return (
@@ -115,10 +115,10 @@ function Board({
           )}
           <Row fill style={styles.halves}>
             <Half {...half} end="left" side={usOnLeft ? 'us' : 'them'} />
-            {landscape && <ServeView names={names} maxLines={5} style={[styles.between, { width: width * 0.28 }]} />}
+            {landscape && <ServeView names={names} style={[styles.between, { width: width * 0.28 }]} />}
             <Half {...half} end="right" side={usOnLeft ? 'them' : 'us'} />
           </Row>
-          {!landscape && <ServeView names={names} maxLines={3} />}
+          {!landscape && <ServeView names={names} />}
           {!landscape && controls}
         </Column>
       </Inert>

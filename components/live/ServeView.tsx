@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { strings } from '@/constants/strings';
-import { space } from '@/constants/theme';
 import { serveOf, stakeFor } from '@/domain/live/board';
 import type { LiveSession } from '@/domain/live/session';
 import { SIDES } from '@/domain/records';
@@ -15,6 +14,7 @@ import { announce } from '@/services/announce';
 import { Court } from './Court';
 
 const say = strings.live;
+const LONG_LINE = 70;
 
 export function serveLine({ format, board }: LiveSession, names: SeatNames): string {
   const { server, receiver, court } = serveOf(format, board);
@@ -28,15 +28,15 @@ function umpiresCall(session: LiveSession, names: SeatNames): string {
   return [score, stake && say.stake[stake], serveLine(session, names)].filter(Boolean).join('. ');
 }
 
-function ServeLine({ names, maxLines }: { names: SeatNames; maxLines: number }) {
-  const line = useSession((session) => serveLine(session, names));
+function ServeLine({ names }: { names: SeatNames }) {
+  const line = useSession((session) => serveLine(session, names)) ?? '';
   const call = useSession((session) => umpiresCall(session, names));
   useEffect(() => announce(call ?? ''), [call]);
   return (
     <Text
-      variant="strong"
+      variant={line.length > LONG_LINE ? 'tag' : 'strong'}
       centred
-      numberOfLines={maxLines}
+
       maxFontSizeMultiplier={1.2}
       testID="serve-line"
       style={styles.line}
@@ -63,18 +63,23 @@ export function BoardCourt({ names }: { names: SeatNames }) {
 
 interface ServeViewProps {
   names: SeatNames;
-  maxLines: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The serve, in words and on the court. */
-export function ServeView({ names, maxLines, style }: ServeViewProps) {
+export function ServeView({ names, style }: ServeViewProps) {
   return (
     <Column gap="xs" style={style}>
-      <ServeLine names={names} maxLines={maxLines} />
+      <View style={styles.room}>
+        <ServeLine names={names} />
+      </View>
       <BoardCourt names={names} />
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ line: { flexShrink: 0, paddingVertical: space.xs } });
+const styles = StyleSheet.create({
+  // Room for two lines, so that the halves keep their size when longer names come to serve.
+  room: { minHeight: 40, justifyContent: 'center' },
+  line: { flexShrink: 0 },
+});

@@ -67,5 +67,5 @@ export function ScoreTable(props: ScoreTableProps) {
 const styles = StyleSheet.create({
   card: { paddingVertical: space.xs, gap: space.xs },
   player: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.sm },
-  points: { minWidth: 42, textAlign: 'right', flexShrink: 0 },
+  points: { minWidth: 42, paddingLeft: space.xs, textAlign: 'right', flexShrink: 0 },
 });

@@ -34,7 +34,7 @@ function FloatingButtons({ rail }: { rail: boolean }) {
         aria-label={strings.home.live}
         testID="live-scoreboard"
         onPress={() => router.navigate('/live?setup=new')}
-        style={[styles.round, styles.live, { backgroundColor: theme.card, borderColor: theme.border }]}
+        style={[styles.round, styles.live, { backgroundColor: theme.card, borderColor: theme.hues.accent.solid }]}
       />
       <Touchable
         aria-label={strings.home.logMatch}

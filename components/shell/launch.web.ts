@@ -1,3 +1,4 @@
+import '@/hooks/useBrowserBack';
 import { start } from '@/store/startupStore';
 
 void start();

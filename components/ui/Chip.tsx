@@ -21,7 +21,7 @@ export function Chip({ label, selected, lead, style, ...props }: ChipProps) {
   const { accent } = theme.hues;
   const colours = selected
     ? { backgroundColor: accent.tint, borderColor: accent.solid }
-    : { backgroundColor: theme.card, borderColor: theme.border };
+    : { backgroundColor: theme.dark ? theme.inset : theme.card, borderColor: theme.border };
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'radio'}

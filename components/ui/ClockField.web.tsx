@@ -32,7 +32,7 @@ export function ClockField({ mode, label, value, onChange, testID }: ClockFieldP
         ...geometry,
         color: theme.text,
         background: theme.card,
-        border: `1px solid ${theme.border}`,
+        border: `1px solid ${theme.outline}`,
         colorScheme: theme.dark ? 'dark' : 'light',
       }}
     />

@@ -18,7 +18,7 @@ export interface InputProps extends TextInputProps {
 
 export function Input({ label, invalid, as: Base = TextInput, style, ...props }: InputProps) {
   const theme = useTheme();
-  const borderColor = invalid ? theme.hues.red.solid : theme.border;
+  const borderColor = invalid ? theme.hues.red.solid : theme.outline;
   return (
     <Base
       aria-label={label}

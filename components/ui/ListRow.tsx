@@ -19,7 +19,7 @@ export function ListRow({ title, detail, lead, trail, style, ...props }: ListRow
     <Touchable wide {...props} style={[styles.row, style]}>
       {lead}
       <Column gap="none" fill>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={3}>
           {title}
         </Text>
         {detail ? (

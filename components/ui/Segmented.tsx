@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radius, shadows } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -25,6 +25,8 @@ export function Segmented<Value extends string | number>(props: SegmentedProps<V
   const { label, values, labelOf, spokenOf, value, onChange, testID, bold, style } = props;
   const theme = useTheme();
   const { accent, grey } = theme.hues;
+  const { width, fontScale } = useWindowDimensions();
+  const crowded = width / fontScale < 360 && values.map(labelOf).join('').length > 28;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: theme.inset }, style]}>
       {values.map((option) => {
@@ -41,7 +43,7 @@ export function Segmented<Value extends string | number>(props: SegmentedProps<V
           >
             {chosen && <View style={[styles.thumb, { backgroundColor: bold ? accent.solid : theme.thumb }]} />}
             <Text
-              variant="label"
+              variant={crowded ? 'tag' : 'label'}
               centred
               maxFontSizeMultiplier={1.3}
               color={!chosen ? grey.text : bold ? accent.onSolid : accent.text}
@@ -56,8 +58,8 @@ export function Segmented<Value extends string | number>(props: SegmentedProps<V
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radius.button },
-  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.button },
+  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4 },
   thumb: {
     position: 'absolute',
     top: 3,

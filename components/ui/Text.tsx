@@ -35,7 +35,8 @@ export function Text({ variant = 'body', tone, color, centred, fill, style, ...p
 const variants = StyleSheet.create(typeScale);
 
 const styles = StyleSheet.create({
-  text: { fontFamily, fontVariant: ['tabular-nums'], flexShrink: 1 },
+  // Without the minimum, a browser lets one long word push its row off the screen.
+  text: { minWidth: 0, fontFamily, fontVariant: ['tabular-nums'], flexShrink: 1 },
   centred: { textAlign: 'center' },
   fill: { flex: 1 },
 });

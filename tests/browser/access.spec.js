@@ -24,6 +24,16 @@ function layoutFaults() {
   ];
 }
 
+/** What a phone's large-text setting does. The board's figures already fill their room, and do not follow it. */
+function enlargeText() {
+  const texts = [...document.querySelectorAll('[dir=auto]:not([data-large], [data-testid^=score-])')];
+  const sizes = texts.map((node) => parseFloat(getComputedStyle(node).fontSize));
+  texts.forEach((node, index) => {
+    node.style.fontSize = `${sizes[index] * 1.3}px`;
+    node.dataset.large = 'yes';
+  });
+}
+
 async function faultsOn(page, screen) {
   // Sheets slide in.
   await page.waitForTimeout(350);
@@ -33,19 +43,23 @@ async function faultsOn(page, screen) {
 }
 
 const LOOKS = [
-  { colorScheme: 'light', viewport: { width: 320, height: 568 } },
-  { colorScheme: 'dark', viewport: { width: 390, height: 844 } },
+  { colorScheme: 'light', viewport: { width: 320, height: 568 }, longNames: true },
+  { colorScheme: 'dark', viewport: { width: 390, height: 844 }, largeText: true },
   { colorScheme: 'light', viewport: { width: 844, height: 390 }, contextOptions: { reducedMotion: 'reduce' } },
 ];
 
-for (const look of LOOKS) {
+for (const { longNames, largeText, ...look } of LOOKS) {
   test.describe(`${look.colorScheme}, ${look.viewport.width} × ${look.viewport.height}`, () => {
     test.use(look);
 
     test('no screen has an axe violation, a small target or anything cut off', async ({ page, player }) => {
       test.slow();
       const faults = [];
-      await tour(player, async (screen) => faults.push(...(await faultsOn(page, screen))));
+      async function inspect(screen) {
+        if (largeText) await page.evaluate(enlargeText);
+        faults.push(...(await faultsOn(page, screen)));
+      }
+      await tour(player, inspect, { longNames });
       expect(faults).toEqual([]);
     });
   });

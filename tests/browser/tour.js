@@ -1,7 +1,7 @@
 import { inventCareer } from '../support/career';
 
 /** Visits every screen, sheet and dialog, calling `look` with a name at each. */
-export async function tour(player, look) {
+export async function tour(player, look, { longNames = false } = {}) {
   const { page, tap, get } = player;
   await player.open();
   await look('home-empty');
@@ -9,7 +9,11 @@ export async function tour(player, look) {
     await tap(`tab-${tab}`);
     await look(`${tab}-empty`);
   }
-  await player.restore(inventCareer({ matches: 320, players: 16, days: 400, seed: 7 }));
+  const career = inventCareer({ matches: 320, players: 16, days: 400, seed: 12 });
+  if (longNames)
+    for (const someone of career.players)
+      someone.name = `${someone.name} Wolfeschlegelsteinhausenbergerdorff-Smythe`.slice(0, 40);
+  await player.restore(career);
   await get('toast').waitFor({ state: 'hidden' });
   await look('settings');
   await tap('tab-home');
