@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { Motion } from '@/components/ui/Motion';
@@ -21,7 +21,22 @@ import { HalfStatus } from './HalfStatus';
 
 const say = strings.live;
 
-/** As large as two digits can be in the room that is left. */
+function Digits({ side, fontSize }: { side: Side; fontSize: number }) {
+  const points = useSession(({ board }) => pointsOf(board.game, side));
+  return (
+    <Text
+      variant="heavy"
+      tone={hueOf.side[side]}
+      allowFontScaling={false}
+      testID={`score-${side}`}
+      style={[styles.digits, { fontSize }]}
+    >
+      {points}
+    </Text>
+  );
+}
+
+/** As large as two digits can be in the room that is left. They pop when `points` catches up with them. */
 function Points({ points, side }: { points: number; side: Side }) {
   const [fontSize, setFontSize] = useState(96);
   const fit = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
@@ -29,15 +44,7 @@ function Points({ points, side }: { points: number; side: Side }) {
   return (
     <View style={styles.stage} onLayout={fit}>
       <Motion kind="pop" trigger={points} style={styles.figure}>
-        <Text
-          variant="heavy"
-          tone={hueOf.side[side]}
-          allowFontScaling={false}
-          testID={`score-${side}`}
-          style={[styles.digits, { fontSize }]}
-        >
-          {points}
-        </Text>
+        <Digits side={side} fontSize={fontSize} />
       </Motion>
     </View>
   );
@@ -80,7 +87,7 @@ interface HalfProps extends TeamProps {
 export function Half({ end, side, format, names, low, onPoint }: HalfProps) {
   const { tint } = useTheme().hues[hueOf.side[side]];
   const { watch, onPress } = useTapOnly(() => onPoint(side));
-  const points = useSession(({ board }) => pointsOf(board.game, side)) ?? 0;
+  const points = useDeferredValue(useSession(({ board }) => pointsOf(board.game, side)) ?? 0);
   const won = useSession(({ board }) => gamesWon(format, allGames(board), side)) ?? 0;
   return (
     <View {...watch} style={styles.frame}>

@@ -30,8 +30,6 @@ function umpiresCall(session: LiveSession, names: SeatNames): string {
 
 function ServeLine({ names }: { names: SeatNames }) {
   const line = useSession((session) => serveLine(session, names)) ?? '';
-  const call = useSession((session) => umpiresCall(session, names));
-  useEffect(() => announce(call ?? ''), [call]);
   return (
     <Text
       variant={line.length > LONG_LINE ? 'tag' : 'strong'}
@@ -44,6 +42,13 @@ function ServeLine({ names }: { names: SeatNames }) {
       {line}
     </Text>
   );
+}
+
+function UmpiresCall({ names }: { names: SeatNames }) {
+  const session = useSessionAfterScore();
+  const call = session && umpiresCall(session, names);
+  useEffect(() => announce(call ?? ''), [call]);
+  return null;
 }
 
 export function BoardCourt({ names }: { names: SeatNames }) {
@@ -74,6 +79,7 @@ export function ServeView({ names, style }: ServeViewProps) {
         <ServeLine names={names} />
       </View>
       <BoardCourt names={names} />
+      <UmpiresCall names={names} />
     </Column>
   );
 }

@@ -66,6 +66,12 @@ export function ScoreTable(props: ScoreTableProps) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.xs, gap: space.xs },
-  player: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.sm },
+  player: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.sm,
+    paddingVertical: space.xs,
+  },
   points: { minWidth: 42, paddingLeft: space.xs, textAlign: 'right', flexShrink: 0 },
 });

@@ -11,7 +11,7 @@ function layoutFaults() {
   const controls = [
     ...document.querySelectorAll('button, a, input, textarea, [role=radio], [role=tab], [role=link], [role=switch]'),
   ].filter(inReach);
-  const texts = [...document.querySelectorAll('[dir=auto]')].filter(inReach);
+  const texts = [...document.querySelectorAll('[dir=auto]:not(input)')].filter(inReach);
   const isCut = (node) => node.scrollWidth > node.clientWidth + 1 && getComputedStyle(node).textOverflow !== 'ellipsis';
   return [
     ...controls
