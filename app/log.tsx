@@ -1,11 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { EntryScreen } from '@/components/entry/EntryScreen';
 import { WithMatch } from '@/components/shared/WithMatch';
+import { useHeavyScreens } from '@/components/shell/useHeavyScreens';
 import type { EntryParams } from '@/hooks/useEntryForm';
 
 export default function LogRoute() {
   const params = useLocalSearchParams<EntryParams>();
-  if (!params.match) return <EntryScreen params={params} />;
-  return <WithMatch id={params.match}>{(match) => <EntryScreen params={params} source={match} />}</WithMatch>;
+  const screens = useHeavyScreens();
+  if (!screens) return null;
+  if (!params.match) return <screens.EntryScreen params={params} />;
+  return <WithMatch id={params.match}>{(match) => <screens.EntryScreen params={params} source={match} />}</WithMatch>;
 }

@@ -1,1 +1,6 @@
-export { HistoryScreen as default } from '@/components/history/HistoryScreen';
+import { useHeavyScreens } from '@/components/shell/useHeavyScreens';
+
+export default function HistoryRoute() {
+  const screens = useHeavyScreens();
+  return screens && <screens.HistoryScreen />;
+}

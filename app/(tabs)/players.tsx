@@ -1,1 +1,6 @@
-export { PlayersScreen as default } from '@/components/players/PlayersScreen';
+import { useHeavyScreens } from '@/components/shell/useHeavyScreens';
+
+export default function PlayersRoute() {
+  const screens = useHeavyScreens();
+  return screens && <screens.PlayersScreen />;
+}

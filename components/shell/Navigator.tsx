@@ -1,26 +1,30 @@
 import { Stack } from 'expo-router';
+import { useEffect } from 'react';
 
 import { useAppLifecycle } from '@/hooks/useAppLifecycle';
 import { useTheme } from '@/hooks/useTheme';
-import { useWarmUp } from '@/hooks/useWarmUp';
+import { useStartup } from '@/store/startupStore';
 
-import { pages } from './pages';
+import { pageLayout, PRESENTATION } from './Page';
+import { useHeavyScreens } from './useHeavyScreens';
 
 function Lifecycle() {
   useAppLifecycle();
-  useWarmUp();
+  const screens = useHeavyScreens();
+  useEffect(() => screens?.warmUp(), [screens]);
   return null;
 }
 
 export function Navigator() {
   const { page } = useTheme();
+  const ready = useStartup((state) => state.phase === 'ready');
   return (
     <>
       <Stack
-        screenLayout={pages.layout}
+        screenLayout={pageLayout}
         screenOptions={{
           headerShown: false,
-          presentation: pages.presentation,
+          presentation: PRESENTATION,
           contentStyle: { backgroundColor: page },
         }}
       >
@@ -28,7 +32,7 @@ export function Navigator() {
         {/* A swipe across the board must never start to close it. */}
         <Stack.Screen name="live" options={{ gestureEnabled: false }} />
       </Stack>
-      <Lifecycle />
+      {ready && <Lifecycle />}
     </>
   );
 }

@@ -54,8 +54,9 @@ export function Root({ children }: { children: ReactNode }) {
     <ThemeContext value={theme}>
       <View role="main" style={[styles.root, { backgroundColor: theme.page }]}>
         <StatusBar style={theme.dark ? 'light' : 'dark'} />
-        {phase === 'ready' && <Layers>{children}</Layers>}
-        {phase !== 'ready' && phase !== 'opening' && (
+        {phase === 'ready' || phase === 'opening' ? (
+          <Layers>{children}</Layers>
+        ) : (
           <Fault {...strings.startup[phase]} onRetry={phase === 'otherTab' ? undefined : () => void reloadAppAsync()} />
         )}
       </View>

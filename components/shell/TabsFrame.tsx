@@ -11,7 +11,7 @@ import { strings } from '@/constants/strings';
 import { layout, radius, shadows, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-import { pages } from './pages';
+import { pageLayout } from './Page';
 import { TabBar, TABS } from './TabBar';
 
 function FloatingButtons({ rail }: { rail: boolean }) {
@@ -55,7 +55,7 @@ export function TabsFrame() {
     <View style={styles.fill}>
       <Tabs
         tabBar={(props) => <TabBar {...props} rail={rail} />}
-        screenLayout={pages.layout}
+        screenLayout={pageLayout}
         screenOptions={{
           headerShown: false,
           tabBarPosition: rail ? 'left' : 'bottom',
