@@ -8,6 +8,7 @@ import { enqueue } from '@/database/connection';
 import { storageFault, type StorageFault } from '@/database/faults';
 import { purgeDeletedMatches, readMatches } from '@/database/matches';
 import { readPlayers } from '@/database/players';
+import { recoverFrom } from '@/database/recover';
 import { readRuleSets } from '@/database/ruleSets';
 import { readHabits } from '@/domain/entry/draft';
 import { resumeSession } from '@/domain/live/checkpoint';
@@ -67,6 +68,7 @@ export async function start() {
     const preferences = Promise.all([loadSettings(), loadPro()]);
     await enqueue((db) => loadRecords(db, preferences));
   } catch (error) {
+    if (await recoverFrom(error).catch(() => false)) return;
     reportError(error);
     return useStartup.setState({ phase: storageFault(error) });
   }

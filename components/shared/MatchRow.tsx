@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { listRowStyles } from '@/components/ui/ListRow';
 import { Column, Row } from '@/components/ui/Stack';
 import { Badge } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { strings } from '@/constants/strings';
-import { hueOf, space } from '@/constants/theme';
+import { hueOf } from '@/constants/theme';
 import type { Match } from '@/domain/records';
 import { dayOf, timeOf } from '@/domain/time';
 import { useNameOf } from '@/hooks/usePlayers';
@@ -44,7 +45,7 @@ export function MatchRow({ match, underItsDay, style, ...props }: MatchRowProps)
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => router.navigate(matchLink(match.id))}
       {...props}
-      style={[styles.row, style]}
+      style={[listRowStyles.row, style]}
     >
       <Badge label={strings.resultLetter[match.result]} hue={hueOf.result[match.result]} />
       <Column gap="xs" fill>
@@ -65,12 +66,5 @@ export function MatchRow({ match, underItsDay, style, ...props }: MatchRowProps)
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
   when: { flexShrink: 0 },
 });

@@ -5,8 +5,7 @@ import { radius, space } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
-import { Row } from './Stack';
-import { Text } from './Text';
+import { Heading } from './Section';
 
 interface CardProps extends ViewProps {
   title?: string;
@@ -24,13 +23,9 @@ export function Card({ title, icon, aside, style, children, ...props }: CardProp
       style={[styles.frame, styles.padded, { backgroundColor: theme.card, borderColor: theme.border }, style]}
     >
       {title && (
-        <Row>
+        <Heading title={title} aside={aside}>
           {icon && <Icon name={icon} color={theme.hues.accent.text} />}
-          <Text variant="strong" role="heading" aria-level={2} fill>
-            {title}
-          </Text>
-          {aside}
-        </Row>
+        </Heading>
       )}
       {children}
     </View>

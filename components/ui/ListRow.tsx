@@ -16,14 +16,14 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
 
 export function ListRow({ title, detail, lead, trail, style, ...props }: ListRowProps) {
   return (
-    <Touchable wide {...props} style={[styles.row, style]}>
+    <Touchable wide {...props} style={[listRowStyles.row, style]}>
       {lead}
       <Column gap="none" fill>
         <Text variant="strong" numberOfLines={3}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="caption" tone="secondary" numberOfLines={2} style={styles.detail}>
+          <Text variant="caption" tone="secondary" numberOfLines={2} style={listRowStyles.detail}>
             {detail}
           </Text>
         ) : null}
@@ -33,14 +33,14 @@ export function ListRow({ title, detail, lead, trail, style, ...props }: ListRow
   );
 }
 
-const styles = StyleSheet.create({
+export const listRowStyles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     minHeight: 56,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm + 2,
+    paddingVertical: space.md,
   },
   detail: { marginTop: 2 },
 });

@@ -6,18 +6,26 @@ import { Text } from './Text';
 interface SectionProps {
   title: string;
   aside?: ReactNode;
-  children: ReactNode;
+  children?: ReactNode;
+}
+
+/** A title, with its children before it and `aside` at its right. */
+export function Heading({ title, aside, children }: SectionProps) {
+  return (
+    <Row>
+      {children}
+      <Text variant="strong" role="heading" aria-level={2} fill>
+        {title}
+      </Text>
+      {aside}
+    </Row>
+  );
 }
 
 export function Section({ title, aside, children }: SectionProps) {
   return (
     <Column gap={aside ? 'none' : 'sm'}>
-      <Row>
-        <Text variant="strong" role="heading" aria-level={2} fill>
-          {title}
-        </Text>
-        {aside}
-      </Row>
+      <Heading title={title} aside={aside} />
       {children}
     </Column>
   );

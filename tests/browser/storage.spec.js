@@ -18,6 +18,42 @@ test('a second tab waits, harms nothing, and carries on when the first closes', 
   await expect(second.get('recent-match')).toContainText('vs Bo');
 });
 
+test('files still held by the page before a reload are waited for', async ({ context, page, player }) => {
+  await player.open();
+  await player.logSingles('Bo');
+  await page.goto('/fonts/LICENSE.txt');
+  const holder = await context.newPage();
+  await holder.goto('/fonts/LICENSE.txt');
+  const hold = `(async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const { value: file } = await pool.values().next();
+    while (!self.held) self.held = await file.createSyncAccessHandle().catch(() => null);
+    postMessage('held');
+  })()`;
+  await holder.evaluate(
+    (code) =>
+      new Promise(
+        (resolve) => ((window.worker = new Worker(URL.createObjectURL(new Blob([code])))).onmessage = resolve),
+      ),
+    hold,
+  );
+  await page.goto('/');
+  await page.waitForEvent('load');
+  await holder.close();
+  await expect(player.get('recent-match')).toContainText('vs Bo');
+});
+
+test('a first start that was cut short while SQLite made its files is completed', async ({ page, player }) => {
+  await page.goto('/fonts/LICENSE.txt');
+  await page.evaluate(async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite', { create: true });
+    await pool.getFileHandle('first', { create: true });
+  });
+  await player.open();
+  await player.logSingles('Bo');
+  await expect(player.get('recent-match')).toContainText('vs Bo');
+});
+
 test('the browser is asked to keep the storage', async ({ page, player }) => {
   await page.addInitScript(() => (navigator.storage.persist = async () => (window.askedToKeep = true)));
   await player.open();
