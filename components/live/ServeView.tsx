@@ -9,7 +9,7 @@ import type { LiveSession } from '@/domain/live/session';
 import { SIDES } from '@/domain/records';
 import type { SeatNames } from '@/hooks/useSeatNames';
 import { useSession, useSessionAfterScore } from '@/hooks/useSession';
-import { announce } from '@/services/announce';
+import { speak } from '@/services/announce';
 
 import { Court } from './Court';
 
@@ -47,7 +47,7 @@ function ServeLine({ names }: { names: SeatNames }) {
 function UmpiresCall({ names }: { names: SeatNames }) {
   const session = useSessionAfterScore();
   const call = session && umpiresCall(session, names);
-  useEffect(() => announce(call ?? ''), [call]);
+  useEffect(() => speak(call ?? ''), [call]);
   return null;
 }
 

@@ -18,7 +18,7 @@ function ToastPill({ toast }: { toast: Toast }) {
   return (
     <View testID="toast" style={[styles.pill, !toast.undo && styles.untouchable, { backgroundColor: solid }]}>
       <Icon name={toast.tone} color={onSolid} />
-      <Text variant="label" color={onSolid} style={styles.message}>
+      <Text variant="label" color={onSolid} role="alert" style={styles.message}>
         {toast.message}
       </Text>
       {toast.undo && (

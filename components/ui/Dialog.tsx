@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, shadows, space } from '@/constants/theme';
@@ -26,10 +26,12 @@ interface DialogProps {
 export function Dialog({ title, aside, onDismiss, low, actions, testID, children }: DialogProps) {
   const theme = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const card = useRef<View>(null);
   useBackPress(onDismiss);
   useEffect(() => {
     Keyboard.dismiss();
     announce(title);
+    if (Platform.OS === 'web') card.current?.focus();
   }, [title]);
   return (
     <View
@@ -47,6 +49,8 @@ export function Dialog({ title, aside, onDismiss, low, actions, testID, children
         style={[StyleSheet.absoluteFill, low && styles.faint, { backgroundColor: theme.scrim }]}
       />
       <View
+        ref={card}
+        tabIndex={-1}
         role="dialog"
         aria-modal
         aria-label={title}
@@ -78,6 +82,8 @@ const styles = StyleSheet.create({
   card: {
     width: '100%',
     maxWidth: 460,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
     maxHeight: '100%',
     padding: space.xl,
     gap: space.md,

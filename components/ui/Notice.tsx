@@ -33,7 +33,7 @@ export function Notice({ message, kind = 'problem', action, attempt, testID }: N
   useEffect(() => announce(message), [message, attempt]);
   return (
     <Motion kind="shake" trigger={attempt} testID={testID} style={[styles.notice, { backgroundColor: colours.tint }]}>
-      <Row style={styles.message}>
+      <Row role="alert" style={styles.message}>
         <Icon name={icon} color={colours.text} />
         <Text variant="small" tone={hue} fill>
           {message}
