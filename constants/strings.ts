@@ -333,7 +333,7 @@ export const strings = {
     winRate: 'Win rate',
     byDiscipline: 'By discipline',
     matchesChart: 'Matches, last 12 months',
-    rateChart: 'Win rate, last 12 months',
+    rateChart: 'Win rate (%), last 12 months',
     summary: (tally: string, played: number) => `${tally} in ${matches(played)}`,
     noRate: 'no result',
     partners: 'Best partners',
