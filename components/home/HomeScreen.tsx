@@ -38,7 +38,7 @@ function OwnName() {
       onPress={() => router.navigate(editPlayerLink(self.id))}
       style={styles.name}
     >
-      <Text variant="heading" numberOfLines={1}>
+      <Text variant="strong" numberOfLines={1}>
         {self.name}
       </Text>
       <Tag
@@ -88,8 +88,7 @@ export function HomeScreen() {
     { label: say.played, value: String(month.matches) },
   ] as const;
   return (
-    <Screen isTab title={strings.tabs.index} testID="home">
-      {latest.length > 0 && <OwnName />}
+    <Screen isTab title={strings.tabs.index} testID="home" actions={latest.length > 0 && <OwnName />}>
       {session && <ResumeHero session={session} />}
       {latest.length === 0 ? (
         <FirstVisit />
@@ -121,9 +120,9 @@ const styles = StyleSheet.create({
   name: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'flex-start',
     gap: space.sm,
-    marginVertical: -space.sm,
+    maxWidth: '65%',
+    paddingHorizontal: space.sm,
   },
   start: { minWidth: '45%' },
 });
