@@ -108,3 +108,6 @@ export function referenced<Item>(items: ReadonlyMap<string, Item>, id: string): 
   if (item === undefined) throw new Error('A record refers to one that does not exist');
   return item;
 }
+
+export const playersIn = (match: Pick<Match, 'partnerId' | 'opponentIds'>, players: PlayersById) =>
+  playerIdsOf(match).map((id) => referenced(players, id));

@@ -2,14 +2,14 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 import { create } from 'zustand';
 
 import { putAppState } from '@/database/appState';
-import { enqueue, transaction } from '@/database/connection';
+import { enqueue } from '@/database/connection';
 import { putPlayers } from '@/database/players';
 import { habitsOf } from '@/domain/entry/draft';
 import type { BoardEvent } from '@/domain/live/board';
 import { checkpointOf } from '@/domain/live/checkpoint';
 import { startSession, undone, withEvent, type LiveSession, type LiveSetup } from '@/domain/live/session';
 import { usedAt } from '@/domain/players';
-import { playerIdsOf, referenced } from '@/domain/records';
+import { playersIn, referenced } from '@/domain/records';
 
 import { attempt } from './attempt';
 import { useRecords, withPlayers } from './recordsStore';
@@ -23,27 +23,24 @@ interface LiveState {
 
 export const useLive = create<LiveState>(() => ({ session: null, checkpointProblem: null }));
 
-let checkpointWaiting = false;
-/** What the first checkpoint stores beside the match, kept until a write has worked. */
-let firstWrite: ((db: SQLiteDatabase) => Promise<unknown>) | null = null;
+let stored: LiveSession | null = null;
 
 /** Stores the session as it stands when its turn in the queue comes, so fast taps share one write. */
+async function storeSession(db: SQLiteDatabase) {
+  const { session } = useLive.getState();
+  if (!session || session === stored) return;
+  if (session.setup !== stored?.setup) {
+    // The players go first, so that no checkpoint names one who is not stored.
+    const { players, habits } = useRecords.getState();
+    await putPlayers(db, playersIn(session.setup, players));
+    await putAppState(db, 'habits', JSON.stringify(habits));
+  }
+  await putAppState(db, 'live', checkpointOf(session));
+  stored = session;
+}
+
 async function checkpoint() {
-  if (checkpointWaiting) return;
-  checkpointWaiting = true;
-  const first = firstWrite;
-  let began = false;
-  const written = await attempt(
-    (first ? transaction : enqueue)(async (db) => {
-      began = true;
-      checkpointWaiting = false;
-      const { session } = useLive.getState();
-      await first?.(db);
-      await putAppState(db, 'live', session && checkpointOf(session));
-    }),
-  );
-  if (!began) checkpointWaiting = false;
-  if (written.ok && first === firstWrite) firstWrite = null;
+  const written = await attempt(enqueue(storeSession));
   const checkpointProblem = written.ok ? null : written.problem;
   if (checkpointProblem !== useLive.getState().checkpointProblem) useLive.setState({ checkpointProblem });
 }
@@ -51,22 +48,9 @@ async function checkpoint() {
 /** Replaces any live match. Scoring can start before, and even without, the first checkpoint. */
 export function startLiveMatch(setup: LiveSetup) {
   const { players, ruleSets } = useRecords.getState();
-  const ids = playerIdsOf(setup);
-  const used = usedAt(
-    ids.map((id) => referenced(players, id)),
-    new Date(),
-  );
+  const used = usedAt(playersIn(setup, players), new Date());
   useRecords.setState({ players: withPlayers(players, used), habits: habitsOf(setup) });
   useLive.setState({ session: startSession(setup, referenced(ruleSets, setup.rulesId)) });
-  firstWrite = async (db) => {
-    const latest = useRecords.getState();
-    await putPlayers(
-      db,
-      ids.map((id) => referenced(latest.players, id)),
-    );
-    await putAppState(db, 'habits', JSON.stringify(latest.habits));
-  };
-  checkpointWaiting = false;
   void checkpoint();
 }
 
@@ -85,7 +69,6 @@ export const undoStep = () => change(undone);
 
 /** For when the checkpoint has already left the database. */
 export function forgetLiveMatch() {
-  firstWrite = null;
   useLive.setState({ session: null, checkpointProblem: null });
 }
 

@@ -9,7 +9,7 @@ import { checkDraft } from '@/domain/entry/checkDraft';
 import { habitsOf, type Draft } from '@/domain/entry/draft';
 import { withMatch, withoutMatch } from '@/domain/matchList';
 import { usedAt } from '@/domain/players';
-import { playerIdsOf, referenced, type Match } from '@/domain/records';
+import { playersIn, referenced, type Match } from '@/domain/records';
 
 import { attempt } from './attempt';
 import { forgetLiveMatch, useLive } from './liveStore';
@@ -26,7 +26,7 @@ export function matchFromDraft(draft: Draft, original: Match | undefined) {
 /** One transaction: the match and, for a new one, its players' last use, the choices and the end of its checkpoint. */
 export async function saveMatch(match: Match, isNew: boolean) {
   const { players, habits: earlierHabits } = useRecords.getState();
-  const onCourt = playerIdsOf(match).map((id) => referenced(players, id));
+  const onCourt = playersIn(match, players);
   const used = isNew ? usedAt(onCourt, new Date()) : onCourt;
   const habits = isNew ? habitsOf(match) : earlierHabits;
   const wasLive = useLive.getState().session?.setup.id === match.id;
