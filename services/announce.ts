@@ -4,4 +4,4 @@ import { AccessibilityInfo } from 'react-native';
 export const speak = (message: string) => AccessibilityInfo.announceForAccessibility(message);
 
 /** Has it read an alert or a dialog that has appeared, which a phone does not do by itself. */
-export const announce = speak;
+export const announce = (message: string) => speak(message);

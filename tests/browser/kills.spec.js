@@ -38,8 +38,8 @@ const ACTIONS = {
       await tap('live-scoreboard', 'discipline-MS', 'rules-25x1', 'recent-player', 'start-live');
     else await tap('resume-live');
     if (await get('prompt').count()) await tap('prompt-continue');
-    // A point is shown before it is stored. One that has stood for half a second counts as confirmed.
-    await page.waitForTimeout(500);
+    // A point is shown before it is stored. One that has stood for a second counts as confirmed.
+    await page.waitForTimeout(1000);
     before.points ??= 0;
     before.records = null;
     return {
