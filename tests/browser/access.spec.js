@@ -87,14 +87,19 @@ test('every accent passes axe in both themes', async ({ page, player }) => {
 test('a point pops, unless the user asks for reduced motion', async ({ page, player }) => {
   await player.open();
   await player.startLive(['Bo']);
-  const motions = () =>
-    player.get('half-left').evaluate(async (half) => {
-      await Promise.all(document.getAnimations().map((animation) => animation.finished));
-      half.click();
-      await new Promise(requestAnimationFrame);
-      return document.getAnimations().length;
-    });
-  expect(await motions()).toBe(1);
+  await page.evaluate(() => {
+    const { animate } = Element.prototype;
+    window.motions = 0;
+    Element.prototype.animate = function (...args) {
+      window.motions += 1;
+      return animate.apply(this, args);
+    };
+  });
+  await player.tap('half-left');
+  await expect.poll(() => page.evaluate('motions')).toBe(1);
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  expect(await motions()).toBe(0);
+  await player.tap('half-left');
+  await expect(player.get('half-left')).toHaveAccessibleName(/2 points/);
+  await page.waitForTimeout(300);
+  expect(await page.evaluate('motions')).toBe(1);
 });
