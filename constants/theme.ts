@@ -113,17 +113,16 @@ export const fontFamily = Platform.OS === 'web' ? '"Pretendard Std", system-ui, 
 
 // No line heights: with a custom font they clip text on Android.
 export const typeScale = {
-  figure: { fontSize: 28, fontWeight: '600' },
-  display: { fontSize: 24, fontWeight: '600' },
-  title: { fontSize: 20, fontWeight: '600' },
-  heading: { fontSize: 18, fontWeight: '600' },
-  strong: { fontSize: 16, fontWeight: '600' },
+  figure: { fontSize: 28, fontWeight: '700' },
+  display: { fontSize: 24, fontWeight: '700' },
+  title: { fontSize: 20, fontWeight: '700' },
+  heading: { fontSize: 18, fontWeight: '700' },
+  strong: { fontSize: 16, fontWeight: '700' },
   body: { fontSize: 15, fontWeight: '400' },
-  label: { fontSize: 14, fontWeight: '600' },
+  label: { fontSize: 14, fontWeight: '700' },
   small: { fontSize: 14, fontWeight: '400' },
-  tag: { fontSize: 12, fontWeight: '600' },
+  tag: { fontSize: 12, fontWeight: '700' },
   caption: { fontSize: 12, fontWeight: '400' },
-  heavy: { fontSize: 28, fontWeight: '800' },
 } as const;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;

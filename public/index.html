@@ -8,7 +8,7 @@
     />
     <title>%WEB_TITLE%</title>
     <link rel="preload" as="font" crossorigin href="/fonts/PretendardStd-Regular.woff2" />
-    <link rel="preload" as="font" crossorigin href="/fonts/PretendardStd-SemiBold.woff2" />
+    <link rel="preload" as="font" crossorigin href="/fonts/PretendardStd-Bold.woff2" />
     <style>
       @font-face {
         font-family: 'Pretendard Std';
@@ -18,15 +18,9 @@
       }
       @font-face {
         font-family: 'Pretendard Std';
-        font-weight: 600;
+        font-weight: 700;
         font-display: swap;
-        src: url('/fonts/PretendardStd-SemiBold.woff2');
-      }
-      @font-face {
-        font-family: 'Pretendard Std';
-        font-weight: 800;
-        font-display: swap;
-        src: url('/fonts/PretendardStd-ExtraBold.woff2');
+        src: url('/fonts/PretendardStd-Bold.woff2');
       }
       html,
       body,

@@ -28,7 +28,7 @@ function Label({ color, bold, ...props }: LabelProps) {
       {...props}
       fontFamily={fontFamily}
       fontSize={10.5}
-      fontWeight={bold ? '600' : '400'}
+      fontWeight={bold ? '700' : '400'}
       textAnchor="middle"
       fill={color}
     />

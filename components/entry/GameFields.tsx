@@ -97,6 +97,6 @@ const SCORE_WIDTH = 56;
 const styles = StyleSheet.create({
   toggle: { flex: 1 },
   heading: { width: SCORE_WIDTH },
-  score: { width: SCORE_WIDTH, paddingHorizontal: 0, fontSize: 20, fontWeight: '600', textAlign: 'center' },
+  score: { width: SCORE_WIDTH, paddingHorizontal: 0, fontSize: 20, fontWeight: '700', textAlign: 'center' },
   fault: { justifyContent: 'space-between' },
 });

@@ -14,7 +14,13 @@ export function Countdown({ since, seconds }: { since: number; seconds: number }
     return () => clearInterval(timer);
   }, [running]);
   return (
-    <Text variant="heavy" tone={running ? 'accent' : 'amber'} role="timer" testID="countdown" style={{ flexShrink: 0 }}>
+    <Text
+      variant="figure"
+      tone={running ? 'accent' : 'amber'}
+      role="timer"
+      testID="countdown"
+      style={{ flexShrink: 0 }}
+    >
       {running ? `${Math.floor(left / 60)}:${String(left % 60).padStart(2, '0')}` : strings.live.timeUp}
     </Text>
   );

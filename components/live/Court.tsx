@@ -92,7 +92,7 @@ export function Court({ serve, positions, usOnLeft, doubles, nameOf }: CourtProp
             y={y + 22}
             fontFamily={fontFamily}
             fontSize={62}
-            fontWeight="600"
+            fontWeight="700"
             textAnchor="middle"
             fill={courtColours.onShuttle}
           >

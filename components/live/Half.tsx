@@ -25,7 +25,7 @@ function Digits({ side, fontSize }: { side: Side; fontSize: number }) {
   const points = useSession(({ board }) => pointsOf(board.game, side));
   return (
     <Text
-      variant="heavy"
+      variant="figure"
       tone={hueOf.side[side]}
       allowFontScaling={false}
       testID={`score-${side}`}

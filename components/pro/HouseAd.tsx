@@ -62,7 +62,7 @@ export function HouseAd({ onEnd }: { onEnd: (outcome: RewardOutcome) => void }) 
         <ScrollView contentContainerStyle={styles.slide}>
           <Icon name={SLIDE_ICONS[index] ?? 'pro'} size={72} color={poster.text} />
           <Text variant="label" color={poster.text} centred>{`${strings.appName} ${strings.pro.name}`}</Text>
-          <Text variant="heavy" color={poster.text} role="heading" aria-level={2} centred>
+          <Text variant="figure" color={poster.text} role="heading" aria-level={2} centred>
             {slide?.headline}
           </Text>
           <Text color={poster.text} centred style={styles.body}>

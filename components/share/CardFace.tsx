@@ -30,7 +30,7 @@ export function CardFace({ kicker, headline, lines, footnote, ref }: CardContent
       <LinearGradient colors={[from, to]} style={styles.face}>
         <View>
           <CardText variant="label">{kicker}</CardText>
-          <CardText variant="heavy" style={styles.headline}>
+          <CardText variant="figure" style={styles.headline}>
             {headline}
           </CardText>
         </View>
