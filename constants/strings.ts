@@ -2,7 +2,7 @@
 const grouped = (amount: number) => String(amount).replace(/\B(?=(\d{3})+$)/g, ',');
 const count = (amount: number, one: string, many = `${one}s`) => `${grouped(amount)} ${amount === 1 ? one : many}`;
 const matches = (amount: number) => count(amount, 'match', 'matches');
-const IMPOSSIBLE = 'Impossible score for these rules';
+const UNGRADED = 'No grade';
 
 interface Score {
   ourScore: number;
@@ -183,7 +183,7 @@ export const strings = {
     details: 'Details',
     more: (venue: string) => `Status, venue${venue && ` (${venue})`}, feeling, notes`,
     rowFault: {
-      impossible: IMPOSSIBLE,
+      impossible: 'Impossible score for these rules',
       afterMatchEnded: 'The match was already over before this game',
       scoreMissing: 'Enter both scores',
       winnerMissing: 'Choose Us or Them',
@@ -256,7 +256,6 @@ export const strings = {
     resume: 'Resume',
     server: 'First server',
     receiver: 'First receiver',
-    ends: 'Starting ends',
     endsLine: (usOnLeft: boolean) =>
       usOnLeft ? 'Us on the left, them on the right' : 'Them on the left, us on the right',
     askReplace: {
@@ -432,8 +431,8 @@ export const strings = {
       archived: 'A deleted player who has matches is kept here.',
     },
     noneFound: 'Nobody by that name',
-    gradeOf: (grade: string) => (grade === 'Beginner' ? grade : `Grade ${grade}`),
-    ungraded: 'No grade',
+    gradeOf: (grade: string | null) => (!grade ? UNGRADED : grade === 'Beginner' ? grade : `Grade ${grade}`),
+    ungraded: UNGRADED,
     record: 'Your record',
     headToHead: 'Head-to-head',
     asPartner: 'As partner',

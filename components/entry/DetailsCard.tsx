@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { limitedText } from '@/components/shared/limitedText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -13,8 +14,7 @@ import { strings } from '@/constants/strings';
 import { space } from '@/constants/theme';
 import type { Draft } from '@/domain/entry/draft';
 import { pastVenues, suggestVenues } from '@/domain/matchList';
-import { isTooLong } from '@/domain/players';
-import { FEELINGS, MATCH_TYPES, STATUSES, TEXT_LIMITS } from '@/domain/records';
+import { FEELINGS, MATCH_TYPES, STATUSES } from '@/domain/records';
 import { dayOf, timeOf, withWallClock } from '@/domain/time';
 import { useRecords } from '@/store/recordsStore';
 
@@ -31,10 +31,8 @@ function OptionalFields({ draft, onChange }: DetailsProps) {
   const venues = useMemo(() => pastVenues(matches), [matches]);
   const suggestions = suggestVenues(venues, draft.venue).slice(0, SUGGESTIONS);
   const text = (name: 'venue' | 'notes') => ({
-    label: field[name],
-    value: draft[name],
+    ...limitedText(name, draft[name]),
     onChangeText: (typed: string) => onChange({ [name]: typed }),
-    error: isTooLong(name, draft[name]) && strings.tooLong(TEXT_LIMITS[name]),
     testID: name,
   });
   return (

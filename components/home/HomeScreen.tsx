@@ -41,10 +41,7 @@ function OwnName() {
       <Text variant="strong" numberOfLines={1}>
         {self.name}
       </Text>
-      <Tag
-        label={self.grade ? strings.players.gradeOf(self.grade) : strings.players.ungraded}
-        hue={self.grade ? hueOf.grade[self.grade] : 'grey'}
-      />
+      <Tag label={strings.players.gradeOf(self.grade)} hue={self.grade ? hueOf.grade[self.grade] : 'grey'} />
     </Touchable>
   );
 }

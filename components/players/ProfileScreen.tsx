@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
+import { limitedText } from '@/components/shared/limitedText';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Input';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { strings } from '@/constants/strings';
-import { checkProfile, isTooLong, profileDraftOf, type ProfileDraft } from '@/domain/players';
-import { GRADES, HANDS, TEXT_LIMITS } from '@/domain/records';
+import { checkProfile, profileDraftOf, type ProfileDraft } from '@/domain/players';
+import { GRADES, HANDS } from '@/domain/records';
 import { useDiscardGuard } from '@/hooks/useLeaveGuard';
 import { useSingleFlight } from '@/hooks/useSingleFlight';
 import { saveProfile } from '@/store/playerActions';
@@ -43,10 +44,8 @@ export function ProfileScreen({ id }: { id: string | undefined }) {
   });
 
   const text = (name: 'name' | 'club' | 'styleNotes') => ({
-    label: field[name],
-    value: draft[name],
+    ...limitedText(name, draft[name]),
     onChangeText: (typed: string) => change({ [name]: typed }),
-    error: isTooLong(name, draft[name]) && strings.tooLong(TEXT_LIMITS[name]),
     testID: `profile-${name}`,
   });
 

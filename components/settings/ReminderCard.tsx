@@ -1,5 +1,4 @@
-import { Linking } from 'react-native';
-
+import { systemSettingsAction } from '@/components/shared/systemSettingsAction';
 import { Card } from '@/components/ui/Card';
 import { ClockField } from '@/components/ui/ClockField';
 import { Notice } from '@/components/ui/Notice';
@@ -38,12 +37,7 @@ export function ReminderCard() {
             />
           </Row>
           {problem && (
-            <Notice
-              kind="warning"
-              message={say[problem]}
-              action={{ label: strings.openSystemSettings, onPress: () => void Linking.openSettings() }}
-              testID="reminder-hint"
-            />
+            <Notice kind="warning" message={say[problem]} action={systemSettingsAction} testID="reminder-hint" />
           )}
         </>
       ) : (

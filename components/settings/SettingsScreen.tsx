@@ -22,7 +22,7 @@ export function SettingsScreen() {
         <ListCard>
           <ListRow
             title={self.name}
-            detail={`${self.grade ? strings.players.gradeOf(self.grade) : strings.players.ungraded} · ${strings.home.editProfile}`}
+            detail={`${strings.players.gradeOf(self.grade)} · ${strings.home.editProfile}`}
             lead={<Initial name={self.name} />}
             trail={<Icon name="forward" />}
             testID="edit-profile"

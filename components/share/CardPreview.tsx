@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Linking, type View } from 'react-native';
+import type { View } from 'react-native';
 
+import { systemSettingsAction } from '@/components/shared/systemSettingsAction';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
@@ -32,14 +33,17 @@ export function CardPreview({ title, fileName, content, children }: CardPreviewP
     setProblem(outcome === 'refused' || outcome === 'failed' ? outcome : null);
     if (outcome === 'saved') showToast({ tone: 'done', message: say.saved });
   });
-  const toSettings = { label: strings.openSystemSettings, onPress: () => void Linking.openSettings() };
   return (
     <Screen
       title={title}
       footer={
         <>
           {problem && (
-            <Notice message={say[problem]} action={problem === 'refused' && toSettings} testID="share-error" />
+            <Notice
+              message={say[problem]}
+              action={problem === 'refused' && systemSettingsAction}
+              testID="share-error"
+            />
           )}
           <Row>
             <Button

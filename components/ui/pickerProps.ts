@@ -1,4 +1,4 @@
-import { dateAt, dayOf, stampOf, timeOf } from '@/domain/time';
+import { dateAt, dayOf, localDay, stampOf, timeOf } from '@/domain/time';
 
 export interface ClockFieldProps {
   mode: 'date' | 'time';
@@ -16,6 +16,6 @@ const ANY_DAY = '2001-01-15';
 export const pickerProps = ({ mode, value, onChange }: ClockFieldProps) => ({
   mode,
   value: mode === 'date' ? dateAt(value) : dateAt(ANY_DAY, value),
-  maximumDate: mode === 'date' ? dateAt(dayOf(stampOf(new Date())), '23:59') : undefined,
+  maximumDate: mode === 'date' ? dateAt(localDay(new Date()), '23:59') : undefined,
   onValueChange: (_event: unknown, date: Date) => onChange((mode === 'date' ? dayOf : timeOf)(stampOf(date))),
 });

@@ -62,7 +62,15 @@ export function checkDraft(
 
   const { id, playedAt, matchType, discipline, rulesId, feeling, status, fromLive } = draft;
   return succeed({
-    ...{ id, playedAt, matchType, discipline, rulesId, feeling, status, fromLive, result },
+    id,
+    playedAt,
+    matchType,
+    discipline,
+    rulesId,
+    feeling,
+    status,
+    fromLive,
+    result,
     ...teams.value,
     venue: tidyOrNull(draft.venue),
     notes: tidyOrNull(draft.notes),
